@@ -6,8 +6,10 @@ const TRANSFORMED_PACKAGES = [
   '@?expo',
   '@?firebase',
   '@gorhom',
+  'p-limit',
   'p-timeout',
   'standard-navigation',
+  'yocto-queue',
 ];
 
 function defineProject(name, overrides = {}) {
