@@ -1,0 +1,57 @@
+import { millisecondsInMinute, minutesInDay, minutesInHour } from 'date-fns/constants';
+import ICAL from 'ical.js';
+import type { Instant, MinuteOfDay } from '../../../../src/types/time';
+
+/** A date (`YYYY-MM-DD`) and a wall-clock time in an unspecified zone. */
+export interface WallTime {
+  date: string;
+  minute: MinuteOfDay;
+}
+
+/** A time zone, as the conversion from its wall-clock times to instants. */
+export type Zone = (wallTime: WallTime) => Instant;
+
+/** An iCalendar DATE or DATE-TIME, truncated to the minute. */
+export interface DateValue extends WallTime {
+  isDateOnly: boolean;
+  /** Minutes ahead of UTC. Null for a local time. */
+  utcOffset: number | null;
+}
+
+// Also accepts the ISO 8601 separators and offsets that some producers write.
+const DATE_VALUE =
+  /^(\d{4})-?(0[1-9]|1[0-2])-?(0[1-9]|[12]\d|3[01])(?:T(\d\d):?([0-5]\d)(?::?\d\d(?:\.\d+)?)?)?(Z|[+-]\d\d:?\d\d)?$/i;
+
+/** Converts an offset such as `+0530`, `-05:00` or `+1` to minutes. Returns null if invalid. */
+export function parseUtcOffset(text: string): number | null {
+  if (text.toUpperCase() === 'Z') return 0;
+  const [, sign, hours, minutes = 0] = /^([+-])(\d\d?)(?::?(\d\d)(?:\d\d)?)?$/.exec(text) ?? [];
+  if (!sign) return null;
+  return (sign === '-' ? -1 : 1) * (Number(hours) * minutesInHour + Number(minutes));
+}
+
+/** Returns null unless `text` is an existing date or date-time. */
+export function parseDateValue(text: string): DateValue | null {
+  const match = DATE_VALUE.exec(text.trim());
+  if (!match) return null;
+  const [, year, month, day, hours, minutes, offset] = match;
+  const minute = Number(hours ?? 0) * minutesInHour + Number(minutes ?? 0);
+  const dayCount = ICAL.Time.daysInMonth(Number(month), Number(year));
+  if (Number(day) > dayCount || minute > minutesInDay) return null;
+  return {
+    date: `${year}-${month}-${day}`,
+    minute,
+    isDateOnly: hours === undefined,
+    utcOffset: offset ? parseUtcOffset(offset) : null,
+  };
+}
+
+/** Returns the zone that is always `utcOffset` minutes ahead of UTC. */
+export function createFixedZone(utcOffset: number): Zone {
+  return ({ date, minute }) => Date.parse(date) + (minute - utcOffset) * millisecondsInMinute;
+}
+
+/** Returns the zone of `value`: its own UTC offset if it has one, otherwise `localZone`. */
+export function getValueZone(value: DateValue, localZone: Zone): Zone {
+  return value.utcOffset === null ? localZone : createFixedZone(value.utcOffset);
+}

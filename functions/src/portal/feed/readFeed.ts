@@ -1,0 +1,141 @@
+import { millisecondsInMinute, minutesInDay } from 'date-fns/constants';
+import { containsDate } from '../../../../src/domain/calendar';
+import { findClosure } from '../../../../src/domain/campusSettings';
+import { toInstant } from '../../../../src/domain/campusTime';
+import type { Closure } from '../../../../src/types/campus';
+import type { DateRange, Instant } from '../../../../src/types/time';
+import type { DatedClass } from '../../../../src/types/timetable';
+import { PortalError } from '../portalError';
+import { MAX_CLASSES } from '../portalLimits';
+import { createFieldReader } from './classFields';
+import { isDayOrLonger, splitAtMidnight } from './daySegments';
+import { expandSeries, type Instance } from './expandSeries';
+import { readEntry, type FeedEntry } from './feedEntry';
+import type { FieldPatterns } from './fieldPatterns';
+import { parseCalendar } from './parseCalendar';
+import { mergeRooms, type Listing } from './mergeRooms';
+import { createRuleExpander } from './recurrenceRule';
+import { groupSeries } from './series';
+import { createZoneResolver } from './timezones';
+
+export interface FeedOptions {
+  timezone: string;
+  closures: readonly Closure[];
+  patterns: FieldPatterns;
+  range: DateRange;
+}
+
+export type SkipReason =
+  | 'all_day'
+  | 'cancelled'
+  | 'closure'
+  | 'invalid_time'
+  | 'no_duration'
+  | 'not_class'
+  | 'out_of_range'
+  | 'superseded';
+
+export interface SkippedEntry {
+  reason: SkipReason;
+  summary: string;
+  /** Null if the entry's times are invalid. */
+  start: Instant | null;
+}
+
+export interface FeedReport {
+  classes: DatedClass[];
+  /** Whole entries, and single occurrences of recurring ones. */
+  skipped: SkippedEntry[];
+  /** TZID values that could not be resolved. Their times are read in the campus zone. */
+  unknownTimezones: string[];
+}
+
+function checkDuration(start: Instant, duration: number, timezone: string): SkipReason | null {
+  if (duration < millisecondsInMinute) return 'no_duration';
+  return isDayOrLonger(start, duration, timezone) ? 'all_day' : null;
+}
+
+/** Returns why `entry` is not a class, or null if it is one. */
+function checkEntry(entry: FeedEntry, timezone: string): SkipReason | null {
+  const { start, duration, fields } = entry;
+  if (entry.isCancelled) return 'cancelled';
+  if (!start) return 'invalid_time';
+  if (start.value.isDateOnly) return 'all_day';
+  return checkDuration(start.instant, duration ?? 0, timezone) ?? fields.skipReason;
+}
+
+function toSkippedEntry({ fields, start }: FeedEntry, reason: SkipReason): SkippedEntry {
+  return { reason, summary: fields.summary, start: start?.instant ?? null };
+}
+
+/** Converts instances to campus dates, and applies the date range and the closures. */
+function placeInstances(
+  instances: readonly Instance[],
+  { timezone, closures, range }: FeedOptions,
+): { listings: Listing[]; skipped: SkippedEntry[] } {
+  const listings: Listing[] = [];
+  const skipped: SkippedEntry[] = [];
+
+  for (const { fields, start, duration, isRecurring } of instances) {
+    const { summary } = fields;
+    // An RDATE period has a duration of its own, which `checkEntry` has not seen.
+    const reason = checkDuration(start, duration, timezone);
+    if (reason) {
+      skipped.push({ reason, summary, start });
+      continue;
+    }
+    for (const segment of splitAtMidnight(start, duration, timezone)) {
+      if (!containsDate(range, segment.date)) {
+        skipped.push({ reason: 'out_of_range', summary, start });
+      } else if (isRecurring && findClosure(closures, segment.date)) {
+        skipped.push({ reason: 'closure', summary, start });
+      } else {
+        listings.push({ segment, fields });
+      }
+    }
+  }
+  return { listings, skipped };
+}
+
+/** Reads an iCalendar feed into the classes in `options.range`. Throws a `PortalError`. */
+export function readFeed(body: Buffer, options: FeedOptions): FeedReport {
+  const { timezone, patterns, range } = options;
+  const components = parseCalendar(body);
+  const limit = toInstant(range.to, minutesInDay, timezone);
+  const expandRule = createRuleExpander();
+  const definitions = components.filter(({ name }) => name === 'VTIMEZONE');
+  const zones = createZoneResolver({ timezone, definitions, expandRule, limit });
+  const readFields = createFieldReader(patterns);
+
+  const entries = components
+    .filter(({ name }) => name === 'VEVENT')
+    .map((event) => readEntry(event, readFields(event), zones));
+  if (entries.length > 0 && entries.every(({ start }) => start === null)) {
+    throw new PortalError('feed_malformed', 'No VEVENT has a valid DTSTART and DTEND.');
+  }
+
+  const seriesList = groupSeries(entries, readFields);
+  const skippedEntries = seriesList.flatMap(({ masters, overrides, superseded }) => [
+    ...superseded.map((entry) => toSkippedEntry(entry, 'superseded')),
+    ...[...masters, ...overrides].flatMap((entry) => {
+      const reason = checkEntry(entry, timezone);
+      return reason ? toSkippedEntry(entry, reason) : [];
+    }),
+  ]);
+
+  const isClass = (entry: FeedEntry): boolean => checkEntry(entry, timezone) === null;
+  const instances = seriesList.flatMap((series) =>
+    expandSeries(series, { timezone, expandRule, limit, isClass }),
+  );
+  const { listings, skipped: skippedInstances } = placeInstances(instances, options);
+  const classes = mergeRooms(listings);
+  if (classes.length > MAX_CLASSES) {
+    throw new PortalError('too_many_classes', `The feed exceeds ${MAX_CLASSES} classes.`);
+  }
+
+  return {
+    classes,
+    skipped: [...skippedEntries, ...skippedInstances],
+    unknownTimezones: zones.listUnknownTzids(),
+  };
+}

@@ -1,0 +1,52 @@
+import { groupBy } from '../groupBy';
+import type { FieldReader } from './classFields';
+import type { FeedEntry } from './feedEntry';
+import { findProperty } from './parseCalendar';
+
+/** The entries that share a UID. */
+export interface Series {
+  /** Entries without a RECURRENCE-ID. There can be several, because some producers reuse UIDs. */
+  masters: FeedEntry[];
+  overrides: FeedEntry[];
+  /** Entries for which the feed also contains a revision with a higher SEQUENCE. */
+  superseded: FeedEntry[];
+}
+
+/** Some producers write only the changed properties in an override. */
+function inheritFromMaster(
+  override: FeedEntry,
+  master: FeedEntry,
+  readFields: FieldReader,
+): FeedEntry {
+  const { event } = override;
+  const duration = override.duration ?? master.duration;
+  if (findProperty(event, 'summary')) return { ...override, duration };
+  const properties = { ...master.event.properties, ...event.properties };
+  return { ...override, duration, fields: readFields({ ...event, properties }) };
+}
+
+function buildSeries(entries: readonly FeedEntry[], readFields: FieldReader): Series {
+  const series: Series = { masters: [], overrides: [], superseded: [] };
+  for (const revisions of groupBy(entries, (entry) => entry.recurrenceId?.instant).values()) {
+    const maxSequence = revisions.reduce((max, { sequence }) => Math.max(max, sequence), -Infinity);
+    for (const entry of revisions) {
+      if (entry.sequence < maxSequence) series.superseded.push(entry);
+      else if (entry.recurrenceId) series.overrides.push(entry);
+      else series.masters.push(entry);
+    }
+  }
+
+  const [master] = series.masters;
+  if (master) {
+    series.overrides = series.overrides.map((entry) =>
+      inheritFromMaster(entry, master, readFields),
+    );
+  }
+  return series;
+}
+
+/** Groups `entries` by UID. An entry without a UID is a series of its own. */
+export function groupSeries(entries: readonly FeedEntry[], readFields: FieldReader): Series[] {
+  const groups = groupBy(entries, (entry) => entry.uid || entry);
+  return [...groups.values()].map((group) => buildSeries(group, readFields));
+}

@@ -1,0 +1,66 @@
+import { createHash } from 'node:crypto';
+import { daysInWeek } from 'date-fns/constants';
+import { getWeekday, toEpochDay } from '../../../src/domain/calendar';
+import type { CampusDate } from '../../../src/types/time';
+import type { DatedClass, Session } from '../../../src/types/timetable';
+import { groupBy } from '../portal/groupBy';
+
+/** 96 bits in hexadecimal, which makes a collision within one timetable negligible. */
+const HASH_LENGTH = 24;
+
+/** Identical classes in consecutive weeks. */
+interface WeeklyRun {
+  firstClass: DatedClass;
+  lastDate: CampusDate;
+}
+
+function getDetailsKey(datedClass: DatedClass): string {
+  const { start, end, courseCode, title, kind, room, lecturer } = datedClass;
+  return JSON.stringify([start, end, courseCode, title, kind, room, lecturer]);
+}
+
+/** `classes` differ only in date. A date that occurs twice belongs to two runs. */
+function findWeeklyRuns(classes: readonly DatedClass[]): WeeklyRun[] {
+  const sortedClasses = classes
+    .map((datedClass) => ({ datedClass, epochDay: toEpochDay(datedClass.date) }))
+    .sort((left, right) => left.epochDay - right.epochDay);
+
+  const runsByLastDay = new Map<number, WeeklyRun[]>();
+  for (const { datedClass, epochDay } of sortedClasses) {
+    const previousRun = runsByLastDay.get(epochDay - daysInWeek)?.shift();
+    const runs = runsByLastDay.get(epochDay) ?? [];
+    runs.push({ firstClass: previousRun?.firstClass ?? datedClass, lastDate: datedClass.date });
+    runsByLastDay.set(epochDay, runs);
+  }
+  return [...runsByLastDay.values()].flat();
+}
+
+/** Omits room and lecturer, so that a change to either keeps the id. `date` implies the weekday. */
+function hashIdentity({ courseCode, title, kind, start, end, date }: DatedClass): string {
+  return createHash('sha256')
+    .update(JSON.stringify([courseCode, title, kind, start, end, date]))
+    .digest('hex')
+    .slice(0, HASH_LENGTH);
+}
+
+/**
+ * Folds dated classes into one Session per unbroken run of weeks; the inverse of `expandSessions`.
+ * The result does not depend on the order of `classes`.
+ */
+export function foldSessions(classes: readonly DatedClass[]): Session[] {
+  const runs = [...groupBy(classes, getDetailsKey)]
+    .sort(([leftKey], [rightKey]) => (leftKey < rightKey ? -1 : 1))
+    .flatMap(([, identicalClasses]) => findWeeklyRuns(identicalClasses));
+
+  // Parallel classes can share a hash, so the id ends with an index among those that do.
+  const runsByHash = groupBy(runs, ({ firstClass }) => hashIdentity(firstClass));
+  return [...runsByHash].flatMap(([hash, parallelRuns]) =>
+    parallelRuns.map(({ firstClass: { date, ...details }, lastDate }, index) => ({
+      ...details,
+      externalId: `${hash}-${index}`,
+      weekday: getWeekday(date),
+      validFrom: date,
+      validTo: lastDate,
+    })),
+  );
+}
