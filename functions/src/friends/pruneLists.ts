@@ -1,17 +1,8 @@
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
-import * as v from 'valibot';
 import type { FriendGroup } from '../../../src/types/friends';
 import type { Database } from '../database';
 
-const groupMembersSchema = v.object({ memberIds: v.array(v.unknown()) });
-
-/** Groups are client-written, and a malformed one must not make its owner impossible to remove. */
-function hasMember(group: FriendGroup, memberId: string): boolean {
-  return v.is(groupMembersSchema, group) && group.memberIds.includes(memberId);
-}
-
 function removeMember(group: FriendGroup, memberId: string): FriendGroup {
-  if (!hasMember(group, memberId)) return group;
   return { ...group, memberIds: group.memberIds.filter((id) => id !== memberId) };
 }
 
@@ -36,7 +27,7 @@ export async function preparePruning(
     if (pinnedIds.includes(friendId)) {
       transaction.update(pinsSnapshot.ref, { friendIds: FieldValue.arrayRemove(friendId) });
     }
-    if (groups.some((group) => hasMember(group, friendId))) {
+    if (groups.some(({ memberIds }) => memberIds.includes(friendId))) {
       const prunedGroups = groups.map((group) => removeMember(group, friendId));
       transaction.update(groupsSnapshot.ref, { groups: prunedGroups });
     }
