@@ -1,3 +1,4 @@
+import type { AccountData, DeviceData } from '../types/account';
 import type { ProfileSettings } from '../types/profile';
 
 export const DEFAULT_PROFILE_SETTINGS: Omit<ProfileSettings, 'displayName'> = {
@@ -10,4 +11,27 @@ export const DEFAULT_PROFILE_SETTINGS: Omit<ProfileSettings, 'displayName'> = {
   notifyBeforeClass: true,
   notifyEveningSummary: false,
   notifyTimetableChanges: true,
+};
+
+export const EMPTY_DEVICE: DeviceData = {
+  user: null,
+  themePreference: 'system',
+  installId: null,
+  pendingLink: null,
+};
+
+export const EMPTY_ACCOUNT: AccountData = {
+  profile: null,
+  override: null,
+  timetable: null,
+  friendships: null,
+  pinnedIds: [],
+  groups: [],
+  blocks: null,
+  presences: {},
+  presenceConfirmedAt: {},
+  queue: [],
+  onboarding: null,
+  notifiedEventIds: null,
+  changesDismissedAt: 0,
 };

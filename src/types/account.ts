@@ -60,4 +60,5 @@ export interface DeviceData {
 /** `unresponsive`: the device has a network, but the server does not answer. */
 export type ConnectionState = 'connecting' | 'online' | 'unresponsive' | 'offline';
 
-export type AccountPhase = 'loading' | 'signedOut' | 'onboarding' | 'ready';
+/** `restoring`: the student is signed in, but the saved profile was damaged and must be read again. */
+export type AccountPhase = 'loading' | 'signedOut' | 'onboarding' | 'restoring' | 'ready';

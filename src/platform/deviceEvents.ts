@@ -1,0 +1,25 @@
+import NetInfo from '@react-native-community/netinfo';
+import { AppState, Linking } from 'react-native';
+import type { Unsubscribe } from '../types/subscriptions';
+
+/** Calls `listener` with the current network state, then on each change. */
+export function watchNetwork(listener: (isConnected: boolean) => void): Unsubscribe {
+  // NetInfo's reachability probe contacts a third party. Our own server's replies replace it.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  return NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false));
+}
+
+/** Calls `listener` each time the app returns to the foreground. */
+export function watchForeground(listener: () => void): Unsubscribe {
+  const subscription = AppState.addEventListener('change', (state) => {
+    if (state === 'active') listener();
+  });
+  return () => subscription.remove();
+}
+
+/** Calls `listener` with the URL that launched the app, then with each URL that opens it. */
+export function watchLinks(listener: (url: string) => void): Unsubscribe {
+  void Linking.getInitialURL().then((url) => url && listener(url));
+  const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
+  return () => subscription.remove();
+}

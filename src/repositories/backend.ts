@@ -1,0 +1,42 @@
+import type { Auth } from 'firebase/auth';
+import type { Firestore } from 'firebase/firestore';
+import { httpsCallable, type Functions } from 'firebase/functions';
+import type { CallableInput, CallableName, CallableOutput } from '../types/callables';
+import { createAuthRepository, type AuthRepository } from './authRepository';
+import { awaitReply } from './firebaseErrors';
+import { createMutationRepository, type MutationRepository } from './mutationRepository';
+import { createQueryRepository, type QueryRepository } from './queryRepository';
+
+/** Covers a cold start and two portal requests of 15 s each. */
+const CALLABLE_TIMEOUT_MS = 40_000;
+
+interface FirebaseConnection {
+  auth: Auth;
+  firestore: Firestore;
+  functions: Functions;
+}
+
+/** Everything that the app asks of Firebase. */
+export interface Backend extends AuthRepository, QueryRepository, MutationRepository {
+  callFunction: <Name extends CallableName>(
+    name: Name,
+    input: CallableInput<Name>,
+  ) => Promise<CallableOutput<Name>>;
+}
+
+export function createBackend({ auth, firestore, functions }: FirebaseConnection): Backend {
+  async function callFunction<Name extends CallableName>(
+    name: Name,
+    input: CallableInput<Name>,
+  ): Promise<CallableOutput<Name>> {
+    const callable = httpsCallable<CallableInput<Name>, CallableOutput<Name>>(functions, name);
+    return (await awaitReply(callable(input), CALLABLE_TIMEOUT_MS)).data;
+  }
+
+  return {
+    ...createAuthRepository(auth),
+    ...createQueryRepository(firestore),
+    ...createMutationRepository(firestore),
+    callFunction,
+  };
+}

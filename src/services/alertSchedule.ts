@@ -1,0 +1,59 @@
+import pLimit from 'p-limit';
+import { planAlerts } from '../domain/alertPlan';
+import { watchForeground } from '../platform/deviceEvents';
+import { selectProfile, selectSessions, selectToday, selectUid } from '../store/selectors';
+import type { ScheduledAlert } from '../types/alerts';
+import type { Unsubscribe } from '../types/subscriptions';
+import { logFailure, type ServiceContext } from './context';
+import { combineSubscriptions, observeState } from './subscriptions';
+
+// The system has one list of scheduled alerts, so concurrent reconciliations would conflict.
+const runExclusive = pLimit(1);
+
+export async function requestAlertPermission({
+  store,
+  localAlerts,
+}: ServiceContext): Promise<void> {
+  store.setState({ alertPermission: await localAlerts.requestPermission() });
+}
+
+function listExpectedAlerts({ store, clock, campus }: ServiceContext): ScheduledAlert[] {
+  const state = store.getState();
+  const profile = selectProfile(state);
+  const sessions = selectSessions(state);
+  if (!profile || !sessions || state.alertPermission !== 'granted') return [];
+  return planAlerts(sessions, profile, clock.now(), campus.timezone);
+}
+
+/** Makes the system's scheduled alerts match the timetable, the toggles and the permission. */
+export function reconcileAlerts(context: ServiceContext): Promise<void> {
+  const { store, localAlerts } = context;
+  return runExclusive(async () => {
+    store.setState({ alertPermission: await localAlerts.getPermission() });
+    const scheduledIds = await localAlerts.listScheduledIds();
+    const expected = listExpectedAlerts(context);
+    const obsoleteIds = scheduledIds.filter((id) => !expected.some((alert) => alert.id === id));
+    const missing = expected.filter(({ id }) => !scheduledIds.includes(id));
+
+    await Promise.all(obsoleteIds.map((id) => localAlerts.cancel(id)));
+    await Promise.all(missing.map((alert) => localAlerts.schedule(alert)));
+    if (selectUid(store.getState()) === null) await localAlerts.dismissAll();
+  });
+}
+
+export function startAlertScheduling(context: ServiceContext): Unsubscribe {
+  const reconcile = (): void => void reconcileAlerts(context).catch(logFailure);
+  return combineSubscriptions([
+    observeState(
+      context.store,
+      (state) => [
+        selectProfile(state),
+        selectSessions(state),
+        selectToday(state),
+        state.alertPermission,
+      ],
+      reconcile,
+    ),
+    watchForeground(reconcile),
+  ]);
+}

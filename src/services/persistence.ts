@@ -1,0 +1,98 @@
+import pLimit from 'p-limit';
+import { EMPTY_ACCOUNT } from '../constants/defaults';
+import { Failure } from '../domain/failure';
+import {
+  eraseAccountData,
+  readAccountData,
+  readDeviceData,
+  writeAccountData,
+  writeDeviceData,
+} from '../repositories/savedData';
+import type { AppStore } from '../store/appStore';
+import { selectUid } from '../store/selectors';
+import type { AccountData, SignedInUser } from '../types/account';
+
+type AccountUpdate = (account: AccountData) => Partial<AccountData>;
+
+/** Keeps the store's `device` and `account` in device storage. */
+export interface Persistence {
+  /** Fills the store from storage once, then saves each change. */
+  hydrate: () => Promise<void>;
+  /** Resolves when the current state is saved. */
+  flush: () => Promise<void>;
+  /** Saves an update before the store shows it. If saving fails, nothing changes. */
+  commit: (uid: string, update: AccountUpdate) => Promise<void>;
+  /** Signs `user` in on this device, and erases any other account's data. */
+  openAccount: (user: SignedInUser, data: Partial<AccountData>) => Promise<void>;
+  /** Signs out and erases the account's data. A retained queue resumes at its next sign-in. */
+  closeAccount: (options: { retainQueue: boolean }) => Promise<void>;
+}
+
+function getChangedFields<Data extends object>(previous: Data, current: Data): Partial<Data> {
+  const changed = Object.entries(current).filter(
+    ([field, value]) => previous[field as keyof Data] !== value,
+  );
+  return Object.fromEntries(changed) as Partial<Data>;
+}
+
+export function createPersistence(store: AppStore): Persistence {
+  // Storage operations run one at a time, so a save cannot interleave with an erase.
+  const runExclusive = pLimit(1);
+  let { device: savedDevice, account: savedAccount } = store.getState();
+
+  async function saveChanges(): Promise<void> {
+    const { device, account } = store.getState();
+    if (device.user)
+      await writeAccountData(device.user.uid, getChangedFields(savedAccount, account));
+    savedAccount = account;
+    await writeDeviceData(getChangedFields(savedDevice, device));
+    savedDevice = device;
+  }
+
+  function scheduleSave(): void {
+    runExclusive(saveChanges).catch((error) => console.warn('Saving the store failed', error));
+  }
+
+  async function hydrate(): Promise<void> {
+    if (store.getState().isHydrated) return;
+    savedDevice = await readDeviceData();
+    savedAccount = savedDevice.user ? await readAccountData(savedDevice.user.uid) : EMPTY_ACCOUNT;
+    store.setState({ isHydrated: true, device: savedDevice, account: savedAccount });
+    store.subscribe(({ device }) => device, scheduleSave);
+    store.subscribe(({ account }) => account, scheduleSave);
+  }
+
+  async function commit(uid: string, update: AccountUpdate): Promise<void> {
+    if (selectUid(store.getState()) !== uid) throw new Failure('signed_out');
+    await writeAccountData(uid, update(store.getState().account));
+    // `update` runs again because a snapshot can change the account during the write.
+    store.setState(({ account }) => ({ account: { ...account, ...update(account) } }));
+  }
+
+  async function openAccount(user: SignedInUser, data: Partial<AccountData>): Promise<void> {
+    await eraseAccountData({ retainQueueOf: user.uid });
+    await writeAccountData(user.uid, data);
+    await writeDeviceData({ user });
+    savedAccount = { ...(await readAccountData(user.uid)), ...data };
+    store.setState(({ device }) => ({ device: { ...device, user }, account: savedAccount }));
+  }
+
+  async function closeAccount(retainQueue: boolean): Promise<void> {
+    const uid = selectUid(store.getState());
+    if (uid === null) return;
+    store.setState(({ device }) => ({
+      device: { ...device, user: null, pendingLink: null },
+      account: EMPTY_ACCOUNT,
+    }));
+    await eraseAccountData({ retainQueueOf: retainQueue ? uid : null });
+    await writeDeviceData({ user: null });
+  }
+
+  return {
+    hydrate: () => runExclusive(hydrate),
+    flush: () => runExclusive(saveChanges),
+    commit: (uid, update) => runExclusive(commit, uid, update),
+    openAccount: (user, data) => runExclusive(openAccount, user, data),
+    closeAccount: ({ retainQueue }) => runExclusive(closeAccount, retainQueue),
+  };
+}
