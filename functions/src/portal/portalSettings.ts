@@ -61,7 +61,7 @@ const identitySchema = v.variant('type', [
   }),
 ]);
 
-const portalSettingsSchema = v.strictObject({
+export const portalSettingsSchema = v.strictObject({
   feed: feedSchema,
   identity: identitySchema,
   studentIdCase: v.optional(v.picklist(['upper', 'lower']), 'upper'),

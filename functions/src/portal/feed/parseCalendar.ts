@@ -26,7 +26,7 @@ const RAW_PROPERTIES = [
 type PropertyName = (typeof TEXT_PROPERTIES | typeof RAW_PROPERTIES)[number];
 
 export interface Property {
-  name: PropertyName | 'begin' | 'end';
+  name: PropertyName;
   parameters: { tzid?: string; range?: string; cn?: string };
   value: string;
 }
@@ -38,7 +38,7 @@ export interface Component {
   children: Component[];
 }
 
-type JCalProperty = [Property['name'], Property['parameters'], type: string, value: string];
+type JCalProperty = [PropertyName, Property['parameters'], type: string, value: string];
 
 /** Makes ical.js unescape text properties and leave every other value as written. */
 const DESIGN_SET = {
@@ -48,8 +48,9 @@ const DESIGN_SET = {
   property: Object.fromEntries(TEXT_PROPERTIES.map((name) => [name, { defaultType: 'text' }])),
 };
 
+/** Captures the keyword and the component name of a BEGIN or END line. */
 const RELEVANT_LINE = new RegExp(
-  `^(?:begin|end|${[...TEXT_PROPERTIES, ...RAW_PROPERTIES].join('|')})[;:][^\\r\\n]*`,
+  `^(begin|end): *([\\w-]*)|^(?:${[...TEXT_PROPERTIES, ...RAW_PROPERTIES].join('|')})[;:][^\\r\\n]*`,
   'gim',
 );
 
@@ -69,28 +70,35 @@ function parseLine(line: string): Property {
   }
 }
 
+/** Ignores a blank property, which producers write for an empty list or an unset field. */
+function addProperty({ properties }: Component, property: Property): void {
+  if (property.value === '' && !property.parameters.cn) return;
+  const sameNameProperties = properties[property.name];
+  if (sameNameProperties) sameNameProperties.push(property);
+  else properties[property.name] = [property];
+}
+
 function parseComponents(text: string): Component[] {
   const root: Component = { name: '', properties: {}, children: [] };
   const ancestors: Component[] = [];
   let current = root;
   let componentCount = 0;
 
-  for (const [line] of text.matchAll(RELEVANT_LINE)) {
-    const property = parseLine(line);
-    if (property.name === 'begin') {
-      const child: Component = { name: property.value.toUpperCase(), properties: {}, children: [] };
+  for (const [line, keyword, componentName = ''] of text.matchAll(RELEVANT_LINE)) {
+    if (keyword === undefined) {
+      addProperty(current, parseLine(line));
+    } else if (keyword.toUpperCase() === 'BEGIN') {
+      const child: Component = { name: componentName.toUpperCase(), properties: {}, children: [] };
       current.children.push(child);
       ancestors.push(current);
       current = child;
       componentCount += 1;
       assertComponentLimits(componentCount, ancestors.length);
-    } else if (property.name === 'end') {
-      if (property.value.toUpperCase() !== current.name) {
+    } else {
+      if (componentName.toUpperCase() !== current.name) {
         throw new PortalError('feed_malformed', 'An END line does not match its BEGIN line.');
       }
       current = ancestors.pop() ?? root;
-    } else if (property.value !== '' || property.parameters.cn) {
-      (current.properties[property.name] ??= []).push(property);
     }
   }
 
