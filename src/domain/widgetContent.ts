@@ -72,9 +72,17 @@ export function buildFriendsContent(
   return createContent('friends', { type: 'friends', rows }, caption);
 }
 
-function createClassRow(row: Omit<WidgetClassRow, 'accessibilityLabel'>): WidgetClassRow {
-  const accessibilityLabel = joinText([row.label, row.title, row.timeText, row.detailText], ', ');
-  return { ...row, accessibilityLabel };
+interface ClassRowParts extends Pick<WidgetClassRow, 'kind' | 'title' | 'detailText'> {
+  label: string;
+  timeText: string;
+}
+
+function createClassRow({ label, timeText, ...row }: ClassRowParts): WidgetClassRow {
+  return {
+    ...row,
+    heading: joinText([label, timeText], ' · '),
+    accessibilityLabel: joinText([label, row.title, timeText, row.detailText], ', '),
+  };
 }
 
 function createEmptyRow(label: string, title: string): WidgetClassRow {

@@ -21,10 +21,8 @@ export interface WidgetFriendRow {
 export interface WidgetClassRow {
   /** `none` when there is no class to show in this row. */
   kind: 'current' | 'next' | 'none';
-  /** "Now" or "Next" */
-  label: string;
-  /** "until 10:00", "11:00" or "tomorrow 09:00" */
-  timeText: string;
+  /** "Now · until 10:00" or "Next · tomorrow 09:00" */
+  heading: string;
   title: string;
   /** The room, and the number of clashing classes. */
   detailText: string;

@@ -8,6 +8,7 @@ import { buildFriendsContent, buildNowAndNextContent } from '../../../src/domain
 import { buildWidgetTimelines, getCurrentContent } from '../../../src/domain/widgetTimeline';
 import { OVERRIDE_KINDS } from '../../../src/types/presence';
 import { createFriend, createSession } from './fixtures';
+import { isPropertyListValue } from './propertyList';
 
 const TIMELINE_MS = 48 * millisecondsInHour;
 const OPTIONS = { numRuns: 150 };
@@ -65,12 +66,6 @@ const scenarioArbitrary = fc
       })
       .map((source) => ({ source, now, timezone }));
   });
-
-/** Whether UserDefaults can store `value`. It raises an exception on null. */
-function isPropertyListValue(value: unknown): boolean {
-  if (typeof value === 'string' || Number.isInteger(value)) return true;
-  return value instanceof Object && Object.values(value).every(isPropertyListValue);
-}
 
 test('at any time in 48 hours, a saved timeline shows what the app would compute then', () => {
   const offsetsArbitrary = fc.array(fc.nat(TIMELINE_MS - 1), { minLength: 40 });
