@@ -1,11 +1,12 @@
 import { Resvg } from '@resvg/resvg-js';
 import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { PALETTES } from '../src/theme/palette';
 
 // Renders every PNG in assets/ from the SVG files in assets/source/.
 
 const ASSETS_DIRECTORY = path.resolve(__dirname, '../assets');
-const BRAND_COLOR = '#4F46E5';
+const BRAND_COLOR = PALETTES.light.tones.brand.color;
 const SQUARE_BACKGROUND = `<rect width="100" height="100" fill="${BRAND_COLOR}"/>`;
 const ROUNDED_BACKGROUND = `<rect width="100" height="100" rx="22" fill="${BRAND_COLOR}"/>`;
 /** Keeps the mark's corners inside the 66 dp circle that every launcher mask leaves visible. */
@@ -40,3 +41,5 @@ writePng('favicon.png', 48, composeIcon(colorMark, 80, ROUNDED_BACKGROUND));
 writePng('adaptive-icon.png', 1024, composeIcon(colorMark, ADAPTIVE_MARK_PERCENT));
 writePng('monochrome-icon.png', 1024, composeIcon(monochromeMark, ADAPTIVE_MARK_PERCENT));
 writePng('notification-icon.png', 96, composeIcon(monochromeMark, 84));
+writePng('widget-friends.png', 840, readSource('widget-friends.svg'));
+writePng('widget-now-and-next.png', 600, readSource('widget-now-and-next.svg'));
