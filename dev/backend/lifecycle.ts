@@ -1,12 +1,18 @@
-import { CONTROL_PORT, EMULATOR_PORTS, getFunctionUrl, PORTAL_PORT } from '../addresses';
+import {
+  CONTROL_PORT,
+  EMULATOR_PORTS,
+  EXPORTED_APP_PORT,
+  getFunctionUrl,
+  PORTAL_PORT,
+} from '../addresses';
 import { DEV_CAMPUS, FEED_LINK_CAMPUS } from '../campus';
-import { EMULATOR_LOG_PATH } from '../paths';
+import { EMULATOR_LOG_PATH, EXPORTED_APP_DIRECTORY } from '../paths';
 import { startPortalServer } from '../portal/portalServer';
 import { startControlServer } from './controlServer';
 import { bundleDevFunctions, createEmulatorProject } from './emulatorProject';
 import { startEmulators } from './emulators';
 import { postJson } from './http';
-import type { RunningService } from './listen';
+import { serveDirectory, type RunningService } from './listen';
 import { requireFreePorts, requireJava } from './prerequisites';
 
 const UNAUTHENTICATED_STATUS = 401;
@@ -17,7 +23,13 @@ type Task = () => Promise<number>;
 async function prepareEmulators(): Promise<void> {
   requireJava();
   // Checked before any file is written, so that a backend that is already running is unaffected.
-  await requireFreePorts([...Object.values(EMULATOR_PORTS), CONTROL_PORT, PORTAL_PORT]);
+  await requireFreePorts([
+    ...Object.values(EMULATOR_PORTS),
+    CONTROL_PORT,
+    PORTAL_PORT,
+    EXPORTED_APP_PORT,
+  ]);
+  console.log('Starting the Firebase emulators…');
   await createEmulatorProject();
 }
 
@@ -36,7 +48,7 @@ export async function runWithFirestore(task: Task, signal: AbortSignal): Promise
   return task().finally(emulators.close);
 }
 
-/** Runs `task` against the emulators, the stand-in portal and the control server. */
+/** Runs `task` against the emulators, stand-in portal, control server and exported app. */
 export async function runWithBackend(task: Task, signal: AbortSignal): Promise<number> {
   await prepareEmulators();
   await bundleDevFunctions();
@@ -44,6 +56,7 @@ export async function runWithBackend(task: Task, signal: AbortSignal): Promise<n
   try {
     services.push(await startPortalServer(PORTAL_PORT));
     services.push(await startControlServer());
+    services.push(await serveDirectory(EXPORTED_APP_DIRECTORY, EXPORTED_APP_PORT));
     services.push(await startEmulators(['auth', 'firestore', 'functions'], signal));
     await Promise.all(
       [DEV_CAMPUS, FEED_LINK_CAMPUS].map((campus) =>

@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { createServer, type RequestListener } from 'node:http';
+import express from 'express';
 import { HOST } from '../addresses';
 
 export interface RunningService {
@@ -18,4 +19,8 @@ export async function listenOnLoopback(
       await once(server, 'close');
     },
   };
+}
+
+export function serveDirectory(directory: string, port: number): Promise<RunningService> {
+  return listenOnLoopback(express().use(express.static(directory)), port);
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { COLLECTIONS } from '../../src/constants/collections';
+import { getPairId } from '../../src/domain/friends';
 import type {
   FriendGroup,
   Friendship,
@@ -48,7 +49,7 @@ export async function requestFriendship(requester: Student, addressee: Student):
 
 /** Throws if the pair has no friendship document. */
 export async function readFriendship(student: Student, other: Student): Promise<Friendship> {
-  const pairId = [student.uid, other.uid].sort().join('_');
+  const pairId = getPairId(student.uid, other.uid);
   const snapshot = await adminFirestore.collection(COLLECTIONS.friendships).doc(pairId).get();
   if (!snapshot.exists) throw new Error(`${snapshot.ref.path} does not exist.`);
   return snapshot.data() as Friendship;

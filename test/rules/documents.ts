@@ -1,4 +1,5 @@
 import { DEFAULT_PROFILE_SETTINGS } from '../../src/constants/defaults';
+import { getPairId } from '../../src/domain/friends';
 import type { FriendGroup, Friendship } from '../../src/types/friends';
 import type { PresenceDocument } from '../../src/types/presence';
 import type { DeviceToken, Profile } from '../../src/types/profile';
@@ -59,8 +60,7 @@ export function buildDeviceToken(uid: string): DeviceToken {
 
 /** Returns the fields of a friendship that the rules read, keyed by the document's path. */
 export function buildFriendshipEntry(uid: string, otherUid: string, state: Friendship['state']) {
-  const memberIds = [uid, otherUid].sort();
-  return { [`friendships/${memberIds.join('_')}`]: { memberIds, state } };
+  return { [`friendships/${getPairId(uid, otherUid)}`]: { memberIds: [uid, otherUid], state } };
 }
 
 /** For each client collection: a valid document of `uid`, and a well-formed change to it. */
