@@ -1,0 +1,8 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+// The app's source is in the workspace root, which Expo does not watch by default.
+config.watchFolders = [...config.watchFolders, path.dirname(__dirname)];
+
+module.exports = config;
