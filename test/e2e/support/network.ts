@@ -1,0 +1,56 @@
+import path from 'node:path';
+import type { Page, Route } from '@playwright/test';
+import { EXPORTED_APP_URL, HOST } from '../../../dev/addresses';
+import { EXPORTED_APP_DIRECTORY } from '../../../dev/paths';
+
+const APP_FILE_URLS = `${EXPORTED_APP_URL}/**`;
+
+function isBackendUrl({ hostname, origin }: URL) {
+  return hostname === HOST && origin !== EXPORTED_APP_URL;
+}
+
+/** A phone has the app's files installed, so they must load without a network. */
+function serveAppFile(route: Route) {
+  const { pathname } = new URL(route.request().url());
+  const fileName = pathname === '/' ? 'index.html' : decodeURIComponent(pathname);
+  return route.fulfill({ path: path.join(EXPORTED_APP_DIRECTORY, fileName) });
+}
+
+/** Controls one device's network. Each state persists across a reload. */
+export function createNetworkControl(page: Page) {
+  const context = page.context();
+  const heldRoutes: Route[] = [];
+  let wasInterrupted = false;
+
+  /** Neither offline mode nor a route affects a response that is already streaming. */
+  function abortOpenStreams() {
+    return page.evaluate(() => window.stop());
+  }
+
+  return {
+    wasNetworkInterrupted: () => wasInterrupted,
+
+    /** Airplane mode. */
+    async goOffline() {
+      wasInterrupted = true;
+      await context.route(APP_FILE_URLS, serveAppFile);
+      await context.setOffline(true);
+      await abortOpenStreams();
+    },
+
+    /** The device reports a connection, but no request to the backend is sent or answered. */
+    async hangRequests() {
+      wasInterrupted = true;
+      await context.route(isBackendUrl, (route) => void heldRoutes.push(route));
+      await context.setOffline(false);
+      await abortOpenStreams();
+    },
+
+    /** Restores the network. Hanging requests fail without having reached the server. */
+    async goOnline() {
+      while (heldRoutes.length > 0) await heldRoutes.shift().abort('connectionreset');
+      await context.unroute(isBackendUrl);
+      await context.setOffline(false);
+    },
+  };
+}

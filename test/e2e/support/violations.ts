@@ -1,0 +1,41 @@
+import type { ConsoleMessage, Page } from '@playwright/test';
+import { EMULATOR_PORTS, HOST } from '../../../dev/addresses';
+
+const NON_LOOPBACK_URL = /^(http|ws)s?:\/\/(?!(127\.0\.0\.1|localhost)(:\d+)?\/)/;
+const FUNCTIONS_ORIGIN = `http://${HOST}:${EMULATOR_PORTS.functions}/`;
+/** The statuses of a callable's refusal. 500, an uncaught server error, is not one of them. */
+const REFUSAL_MESSAGE = /^Failed to load resource: .* status of (400|401|403|429|503) /;
+const DISCONNECTION_MESSAGE =
+  /^Failed to load resource: net::ERR_|Could not reach Cloud Firestore backend/;
+
+function isCallableRefusal(message: ConsoleMessage) {
+  return (
+    message.location().url.startsWith(FUNCTIONS_ORIGIN) && REFUSAL_MESSAGE.test(message.text())
+  );
+}
+
+/** Records console errors and uncaught errors. Aborts and records requests that leave loopback. */
+export async function watchViolations(page: Page, wasNetworkInterrupted: () => boolean) {
+  const violations: string[] = [];
+  const allowedPatterns: RegExp[] = [];
+
+  page.on('pageerror', (error) => violations.push(`Uncaught error: ${error.stack ?? error}`));
+  page.on('console', (message) => {
+    if (message.type() !== 'error' || isCallableRefusal(message)) return;
+    if (wasNetworkInterrupted() && DISCONNECTION_MESSAGE.test(message.text())) return;
+    const description = `${message.text()} (${message.location().url})`;
+    if (allowedPatterns.some((pattern) => pattern.test(description))) return;
+    violations.push(`Console error: ${description}`);
+  });
+  await page.context().route(NON_LOOPBACK_URL, (route) => {
+    violations.push(`Non-loopback request: ${route.request().url()}`);
+    return route.abort();
+  });
+
+  return {
+    /** Ignores later console errors whose text or source URL matches `pattern`. */
+    allowConsoleError: (pattern: RegExp) => void allowedPatterns.push(pattern),
+    /** Returns the recorded violations and clears them. */
+    takeViolations: () => violations.splice(0),
+  };
+}
