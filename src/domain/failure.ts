@@ -28,6 +28,20 @@ export function getFailureReason(error: unknown): FailureReason {
   return error instanceof Failure ? error.reason : 'unexpected';
 }
 
+/** `signed_out` is included because a failed token refresh also causes it. */
+const RETRYABLE_REASONS: FailureReason[] = [
+  'offline',
+  'unreachable',
+  'unexpected',
+  'portal_unavailable',
+  'signed_out',
+];
+
+/** Whether the same request can succeed later. Any other failure is a refusal. */
+export function isRetryable(reason: FailureReason | null): boolean {
+  return reason !== null && RETRYABLE_REASONS.includes(reason);
+}
+
 /** Returns the text that a student sees for any thrown value. */
 export function describeFailure(error: unknown, now: Instant, timezone: string): string {
   const message = FAILURE_MESSAGES[getFailureReason(error)];

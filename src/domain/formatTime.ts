@@ -1,5 +1,5 @@
 import { minutesInDay, minutesInHour } from 'date-fns/constants';
-import type { CampusDate, Instant, Interval, MinuteOfDay } from '../types/time';
+import type { CampusDate, DateRange, Instant, Interval, MinuteOfDay } from '../types/time';
 import { getWeekday, toEpochDay } from './calendar';
 import { toCampusTime } from './campusTime';
 
@@ -42,10 +42,18 @@ export function formatWeekday(date: CampusDate, style: NameStyle): string {
   return formatName(WEEKDAY_NAMES, getWeekday(date) - 1, style);
 }
 
+export function getDayOfMonth(date: CampusDate): number {
+  return new Date(date).getUTCDate();
+}
+
 /** "12 January" or "12 Jan" */
-export function formatDayAndMonth(date: CampusDate, style: NameStyle): string {
-  const utcDate = new Date(date);
-  return `${utcDate.getUTCDate()} ${formatName(MONTH_NAMES, utcDate.getUTCMonth(), style)}`;
+function formatDayAndMonth(date: CampusDate, style: NameStyle): string {
+  return `${getDayOfMonth(date)} ${formatName(MONTH_NAMES, new Date(date).getUTCMonth(), style)}`;
+}
+
+/** "11 Jan – 17 Jan" */
+export function formatDateRange({ from, to }: DateRange): string {
+  return `${formatDayAndMonth(from, 'short')} – ${formatDayAndMonth(to, 'short')}`;
 }
 
 /** "Tuesday 12 January" or "Tue 12 Jan" */

@@ -1,4 +1,3 @@
-import { minutesInHour } from 'date-fns/constants';
 import { OUTLOOK_DAYS_AHEAD } from '../constants/limits';
 import type { CampusDate, Instant, Interval } from '../types/time';
 import { addDays, listDates } from './calendar';
@@ -68,15 +67,4 @@ export function evaluateSlot({ date, members }: GroupDay, { start, end }: Interv
     }
   }
   return slot;
-}
-
-/** Splits `openingHours` at each whole hour, for the rows of the week grid. */
-export function listGridRows(openingHours: Interval): Interval[] {
-  const rows: Interval[] = [];
-  for (let start = openingHours.start; start < openingHours.end;) {
-    const nextHour = (Math.floor(start / minutesInHour) + 1) * minutesInHour;
-    rows.push({ start, end: Math.min(nextHour, openingHours.end) });
-    start = nextHour;
-  }
-  return rows;
 }

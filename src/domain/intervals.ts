@@ -63,3 +63,15 @@ export function subtractIntervals(bounds: Interval, excluded: readonly Interval[
   if (start < bounds.end) remaining.push({ start, end: bounds.end });
   return remaining;
 }
+
+/** Splits `interval` at each multiple of `step`. */
+export function splitInterval(interval: Interval, step: number): Interval[] {
+  const parts: Interval[] = [];
+  let start = interval.start;
+  while (start < interval.end) {
+    const end = Math.min((Math.floor(start / step) + 1) * step, interval.end);
+    parts.push({ start, end });
+    start = end;
+  }
+  return parts;
+}

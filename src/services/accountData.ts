@@ -1,7 +1,8 @@
 import type { Backend } from '../repositories/backend';
 import type { LiveQuery } from '../repositories/liveQuery';
 import { updateAccount } from '../store/appStore';
-import { selectPinnedFriends, selectUid } from '../store/selectors';
+import { selectPinnedFriends } from '../store/friendSelectors';
+import { selectUid } from '../store/selectors';
 import type { Unsubscribe } from '../types/subscriptions';
 import { closeDeletedAccount, closeExpiredAccount, receiveProfile } from './account';
 import { reportInterruption, reportServerState } from './connection';

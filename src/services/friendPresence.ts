@@ -2,7 +2,7 @@ import { PRESENCE_QUERY_SIZE } from '../constants/limits';
 import { listFriendIds } from '../domain/friends';
 import type { Backend } from '../repositories/backend';
 import { mergeChanges, updateAccount } from '../store/appStore';
-import { selectFriendIds } from '../store/selectors';
+import { selectFriendIds } from '../store/friendSelectors';
 import type { Friendship } from '../types/friends';
 import type { FriendPresence, PresenceDocument } from '../types/presence';
 import type { Unsubscribe } from '../types/subscriptions';

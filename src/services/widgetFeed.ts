@@ -1,7 +1,8 @@
 import pLimit from 'p-limit';
 import { buildWidgetTimelines } from '../domain/widgetTimeline';
 import { watchForeground } from '../platform/deviceEvents';
-import { selectToday, selectWidgetSource } from '../store/selectors';
+import { selectWidgetSource } from '../store/friendSelectors';
+import { selectToday } from '../store/selectors';
 import type { Unsubscribe } from '../types/subscriptions';
 import { logFailure, type ServiceContext } from './context';
 import { combineSubscriptions, observeState } from './subscriptions';

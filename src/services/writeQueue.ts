@@ -1,9 +1,8 @@
 import pLimit from 'p-limit';
 import { getRetryDelay } from '../domain/backoff';
-import { getFailureReason } from '../domain/failure';
+import { getFailureReason, isRetryable } from '../domain/failure';
 import { appendWrite, applyWrites, assertWithinLimits, getWriteEffect } from '../domain/writes';
 import { selectUid } from '../store/selectors';
-import type { FailureReason } from '../types/failures';
 import type { Unsubscribe } from '../types/subscriptions';
 import type { Write } from '../types/writes';
 import { loadBackendAs, logFailure, requireUid, showFailure, type ServiceContext } from './context';
@@ -18,9 +17,6 @@ export interface WriteQueue {
   /** Flushes on each new write and each change of connection, and retries with back-off. */
   start: () => Unsubscribe;
 }
-
-/** `signed_out` is here because a failed token refresh also causes it. */
-const TRANSIENT_REASONS: FailureReason[] = ['unreachable', 'unexpected', 'signed_out'];
 
 export function createWriteQueue(context: ServiceContext): WriteQueue {
   const { store, persistence, clock } = context;
@@ -42,7 +38,7 @@ export function createWriteQueue(context: ServiceContext): WriteQueue {
       return true;
     } catch (error) {
       const isSameAccount = selectUid(store.getState()) === uid;
-      if (!isSameAccount || TRANSIENT_REASONS.includes(getFailureReason(error))) throw error;
+      if (!isSameAccount || isRetryable(getFailureReason(error))) throw error;
       showFailure(context, error);
       return false;
     }

@@ -1,29 +1,16 @@
-import isEqual from 'fast-deep-equal';
-import { createSelectorCreator, lruMemoize } from 'reselect';
 import { toCampusTime } from '../domain/campusTime';
-import type { Person } from '../domain/freeTime';
-import { listFriendIds, listFriends, listRequests } from '../domain/friends';
+import { findNowAndNext } from '../domain/nowAndNext';
 import { buildOutlook } from '../domain/outlook';
 import { getStatus } from '../domain/status';
 import { listUnreadChanges } from '../domain/timetableChanges';
 import { applyWrites } from '../domain/writes';
-import type { AccountData, AccountPhase } from '../types/account';
+import type { AccountPhase } from '../types/account';
 import type { Availability, Status, StatusOverride } from '../types/presence';
 import type { Profile } from '../types/profile';
 import type { CampusDate } from '../types/time';
 import type { Session } from '../types/timetable';
-import type { WidgetSource } from '../types/widget';
 import type { AppState } from './appStore';
-
-// Only the latest result is needed, so the cache holds one entry.
-const createSelector = createSelectorCreator({
-  memoize: lruMemoize,
-  argsMemoize: lruMemoize,
-}).withTypes<AppState>();
-
-function selectField<Field extends keyof AccountData>(field: Field) {
-  return (state: AppState): AccountData[Field] => state.account[field];
-}
+import { createSelector, selectField } from './createSelector';
 
 export function selectUid(state: AppState): string | null {
   return state.device.user?.uid ?? null;
@@ -93,43 +80,6 @@ export function selectOwnStatus(state: AppState): Status {
   return getStatus(selectOwnAvailability(state), state.now, state.timezone);
 }
 
-export const selectFriendIds = createSelector(
-  [selectUid, selectField('friendships')],
-  (uid, friendships) => (uid && friendships ? listFriendIds(uid, friendships) : []),
-);
-
-export const selectFriends = createSelector(
-  [
-    selectUid,
-    selectField('friendships'),
-    (state) => selectEditedData(state).pinnedIds,
-    selectField('queue'),
-  ],
-  (uid, friendships, pinnedIds, queue) =>
-    uid && friendships ? listFriends(uid, friendships, pinnedIds, queue) : [],
-);
-
-export const selectRequests = createSelector(
-  [selectUid, selectField('friendships'), selectField('queue')],
-  (uid, friendships, queue) => (uid && friendships ? listRequests(uid, friendships, queue) : []),
-);
-
-/** Each friend with their presence, pinned first. */
-export const selectPeople = createSelector(
-  [selectFriends, selectField('presences')],
-  (friends, presences): Person[] =>
-    friends.map(({ friendId, name }) => ({ id: friendId, name, presence: presences[friendId] })),
-);
-
-export const selectGroups = createSelector(
-  [(state) => selectEditedData(state).groups, selectFriendIds],
-  (groups, friendIds) =>
-    groups.map((group) => ({
-      ...group,
-      memberIds: group.memberIds.filter((id) => friendIds.includes(id)),
-    })),
-);
-
 export const selectUnreadChanges = createSelector(
   [
     (state) => state.account.profile?.timetableChanges,
@@ -139,28 +89,7 @@ export const selectUnreadChanges = createSelector(
   (changes, dismissedAt, today) => listUnreadChanges(changes ?? [], dismissedAt, today),
 );
 
-export const selectPinnedFriends = createSelector([selectFriends], (friends) =>
-  friends.filter(({ isPinned }) => isPinned),
-);
-
-/** Keeps its identity when only an unpinned friend changes, so the widgets are not redrawn. */
-export const selectWidgetSource = createSelector(
-  [
-    selectPhase,
-    selectPinnedFriends,
-    selectField('presences'),
-    selectField('presenceConfirmedAt'),
-    selectSessions,
-  ],
-  (phase, friends, presences, confirmationTimes, sessions): WidgetSource | null => {
-    if (phase !== 'ready') return null;
-    const pinnedFriends = friends.map(({ friendId, name }) => ({
-      friendId,
-      name,
-      presence: presences[friendId],
-      confirmedAt: confirmationTimes[friendId],
-    }));
-    return { pinnedFriends, sessions };
-  },
-  { memoizeOptions: { resultEqualityCheck: isEqual } },
+export const selectNowAndNext = createSelector(
+  [selectSessions, ({ now }) => now, ({ timezone }) => timezone],
+  (sessions, now, timezone) => findNowAndNext(sessions ?? [], now, timezone),
 );

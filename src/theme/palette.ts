@@ -18,6 +18,8 @@ export interface Palette {
   scrim: HexColor;
   /** Each `color` has at least 4.5:1 contrast on its `tint`, and on `page`, `card` and `inset`. */
   tones: Record<Tone, { color: HexColor; tint: HexColor }>;
+  /** Backgrounds for `text`, from "few people are free" to "most are". */
+  freeShades: readonly HexColor[];
   /** Colours that distinguish one course or avatar from another. */
   accents: readonly [HexColor, ...HexColor[]];
 }
@@ -40,6 +42,7 @@ export const PALETTES: Record<ColorScheme, Palette> = {
       danger: { color: '#B91C1C', tint: '#FEF2F2' },
       neutral: { color: '#4B5563', tint: '#F3F4F6' },
     },
+    freeShades: ['#E5E7EB', '#DCF5E8', '#B3EBCF', '#7DDBB0'],
     accents: ['#4F46E5', '#0E7490', '#BE185D', '#7E22CE', '#C2410C', '#1D4ED8', '#4D7C0F'],
   },
   dark: {
@@ -59,6 +62,7 @@ export const PALETTES: Record<ColorScheme, Palette> = {
       danger: { color: '#F87171', tint: '#2C1B1D' },
       neutral: { color: '#9CA3AF', tint: '#1F242D' },
     },
+    freeShades: ['#1F242D', '#162C23', '#174734', '#17664A'],
     accents: ['#818CF8', '#22D3EE', '#F472B6', '#C084FC', '#FB923C', '#60A5FA', '#A3E635'],
   },
 };

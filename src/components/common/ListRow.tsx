@@ -3,6 +3,7 @@ import { StyleSheet, Switch } from 'react-native';
 import { PALETTES, type Tone } from '../../theme/palette';
 import { usePalette } from '../../theme/paletteContext';
 import { SPACING } from '../../theme/tokens';
+import { Caption } from './Caption';
 import { Column, Row } from './Flex';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
@@ -28,11 +29,7 @@ export function ListRow(props: RowContent & { children?: ReactNode }): ReactNode
         <Typography variant="bodyStrong" tone={tone === 'danger' ? tone : undefined}>
           {title}
         </Typography>
-        {subtitle !== undefined && (
-          <Typography variant="small" tone="neutral">
-            {subtitle}
-          </Typography>
-        )}
+        {subtitle !== undefined && <Caption>{subtitle}</Caption>}
       </Column>
       {children}
     </Row>

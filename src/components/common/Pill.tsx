@@ -11,12 +11,15 @@ interface Props {
   label: string;
   tone?: Tone;
   icon?: IconName;
+  /** Adds a border, for use on a tinted surface. */
+  outlined?: boolean;
 }
 
-export function Pill({ label, tone = 'neutral', icon }: Props): ReactNode {
-  const palette = usePalette();
+export function Pill({ label, tone = 'neutral', icon, outlined }: Props): ReactNode {
+  const { color, tint } = usePalette().tones[tone];
+  const border = outlined && { borderWidth: StyleSheet.hairlineWidth, borderColor: color };
   return (
-    <Row gap="xs" style={[styles.pill, { backgroundColor: palette.tones[tone].tint }]}>
+    <Row gap="xs" style={[styles.pill, { backgroundColor: tint }, border]}>
       {icon && <Icon name={icon} size={13} tone={tone} />}
       <Typography variant="captionStrong" tone={tone}>
         {label}

@@ -9,7 +9,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '../../theme/paletteContext';
-import { COMPACT_FONT_SCALE, PAGE_MARGIN, SPACING } from '../../theme/tokens';
+import { PAGE_MARGIN, SPACING } from '../../theme/tokens';
 import { Column, Row } from './Flex';
 import { IconButton } from './IconButton';
 import { Typography } from './Typography';
@@ -52,15 +52,11 @@ export function Screen({ title, caption, actions, hasTabBar, children }: ScreenP
           <IconButton icon="chevron-back" label="Back" onPress={() => navigation.goBack()} />
         )}
         <Column fill>
-          <Typography
-            role="heading"
-            variant={hasTabBar ? 'display' : 'title'}
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-          >
+          <Typography role="heading" variant={hasTabBar ? 'display' : 'title'} compact>
             {title}
           </Typography>
           {caption !== undefined && (
-            <Typography variant="small" tone="neutral" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+            <Typography variant="small" tone="neutral" compact>
               {caption}
             </Typography>
           )}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../theme/tokens';
+import { Caption } from './Caption';
 import { Column } from './Flex';
 import { Typography } from './Typography';
 
@@ -17,11 +18,7 @@ export function Section({ title, footnote, children }: Props): ReactNode {
         {title}
       </Typography>
       {children}
-      {footnote !== undefined && (
-        <Typography variant="small" tone="neutral">
-          {footnote}
-        </Typography>
-      )}
+      {footnote !== undefined && <Caption>{footnote}</Caption>}
     </Column>
   );
 }

@@ -3,6 +3,7 @@ import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { usePalette } from '../../theme/paletteContext';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING, TEXT_STYLES } from '../../theme/tokens';
+import { Caption } from './Caption';
 import { Column } from './Flex';
 import { Typography } from './Typography';
 
@@ -35,11 +36,7 @@ export function TextField({ label, inlineLabel, hint, error, ...inputProps }: Pr
           {error}
         </Typography>
       )}
-      {error === undefined && hint !== undefined && (
-        <Typography variant="small" tone="neutral">
-          {hint}
-        </Typography>
-      )}
+      {error === undefined && hint !== undefined && <Caption>{hint}</Caption>}
     </Column>
   );
 }

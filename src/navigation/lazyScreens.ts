@@ -1,0 +1,32 @@
+import { createLazyScreen } from './createLazyScreen';
+
+// Every screen except Today, so that none of them delays the first frame.
+export const LAZY_SCREENS = {
+  NameStep: createLazyScreen(() => import('../screens/auth/NameStepScreen')),
+  NotificationsStep: createLazyScreen(() => import('../screens/auth/NotificationsStepScreen')),
+  Restoring: createLazyScreen(() => import('../screens/auth/RestoringScreen')),
+  SignIn: createLazyScreen(() => import('../screens/auth/SignInScreen')),
+  StudentIdStep: createLazyScreen(() => import('../screens/auth/StudentIdStepScreen')),
+  SessionDetail: createLazyScreen(() => import('../screens/timetable/SessionDetailScreen')),
+  Week: createLazyScreen(() => import('../screens/timetable/WeekScreen')),
+  AddById: createLazyScreen(() => import('../screens/friends/AddByIdScreen')),
+  FriendDetail: createLazyScreen(() => import('../screens/friends/FriendDetailScreen')),
+  Friends: createLazyScreen(() => import('../screens/friends/FriendsScreen')),
+  MyQr: createLazyScreen(() => import('../screens/friends/MyQrScreen')),
+  Pair: createLazyScreen(() => import('../screens/friends/PairScreen')),
+  PinOrder: createLazyScreen(() => import('../screens/friends/PinOrderScreen')),
+  Scan: createLazyScreen(() => import('../screens/friends/ScanScreen')),
+  ChooseFriends: createLazyScreen(() => import('../screens/planner/ChooseFriendsScreen')),
+  FindTime: createLazyScreen(() => import('../screens/planner/FindTimeScreen')),
+  GroupEditor: createLazyScreen(() => import('../screens/planner/GroupEditorScreen')),
+  Blocked: createLazyScreen(() => import('../screens/settings/BlockedScreen')),
+  DeleteAccount: createLazyScreen(() => import('../screens/settings/DeleteAccountScreen')),
+  EditName: createLazyScreen(() => import('../screens/settings/EditNameScreen')),
+  FeedLink: createLazyScreen(() => import('../screens/settings/FeedLinkScreen')),
+  LunchAndGaps: createLazyScreen(() => import('../screens/settings/LunchAndGapsScreen')),
+  MyStatus: createLazyScreen(() => import('../screens/settings/MyStatusScreen')),
+  Privacy: createLazyScreen(() => import('../screens/settings/PrivacyScreen')),
+  Settings: createLazyScreen(() => import('../screens/settings/SettingsScreen')),
+  WhatFriendsSee: createLazyScreen(() => import('../screens/settings/WhatFriendsSeeScreen')),
+  Widgets: createLazyScreen(() => import('../screens/settings/WidgetsScreen')),
+};
