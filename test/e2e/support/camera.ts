@@ -1,4 +1,4 @@
-import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { PNG } from 'pngjs';
 
@@ -30,13 +30,10 @@ function buildLumaPlane(screenshot: Buffer | null): Buffer {
 export function writeCameraVideo(videoPath: string, screenshot: Buffer | null) {
   const header = `YUV4MPEG2 W${FRAME_SIZE} H${FRAME_SIZE} F10:1 Ip A1:1 C420jpeg\nFRAME\n`;
   const chromaPlanes = Buffer.alloc(FRAME_SIZE ** 2 / 2, NEUTRAL_CHROMA);
+  const video = Buffer.concat([Buffer.from(header), buildLumaPlane(screenshot), chromaPlanes]);
   mkdirSync(path.dirname(videoPath), { recursive: true });
-  // Chromium memory-maps the file while a camera is open, so it is replaced and not overwritten.
-  rmSync(videoPath, { force: true });
-  writeFileSync(
-    videoPath,
-    Buffer.concat([Buffer.from(header), buildLumaPlane(screenshot), chromaPlanes]),
-  );
+  // Chromium memory-maps the file. Overwriting it without truncation also updates an open camera.
+  writeFileSync(videoPath, video, { flag: existsSync(videoPath) ? 'r+' : 'w' });
 }
 
 export function getFakeCameraArgs(videoPath: string) {

@@ -98,7 +98,8 @@ export async function createDevice(
   const deviceClockOffset = time === null ? null : parseTestTime(time) - Date.now();
   const context = await browser.newContext({
     ...DEVICE_DEFAULTS,
-    permissions: cameraPermission === 'granted' ? ['camera'] : [],
+    // A page that was loaded offline has no address, so reaching loopback needs a permission.
+    permissions: ['local-network-access', ...(cameraPermission === 'granted' ? ['camera'] : [])],
     storageState: buildStorageState({ hasClockControl: false, deviceClockOffset, ...standIns }),
     ...contextOptions,
   });

@@ -7,7 +7,7 @@ import { createDevice, type Device, type DeviceOptions } from './device';
 interface TestFixtures {
   /** Launches the app on a new device. The test fails if that device records a violation. */
   openDevice: (options?: DeviceOptions) => Promise<Device>;
-  /** Shows an element or a PNG screenshot to each camera that this test opens afterwards. */
+  /** Shows an element or a PNG screenshot to the camera of every device in this test. */
   showToCamera: (image: Locator | Buffer) => Promise<void>;
 }
 

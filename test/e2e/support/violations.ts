@@ -7,6 +7,8 @@ const FUNCTIONS_ORIGIN = `http://${HOST}:${EMULATOR_PORTS.functions}/`;
 const REFUSAL_MESSAGE = /^Failed to load resource: .* status of (400|401|403|429|503) /;
 const DISCONNECTION_MESSAGE =
   /^Failed to load resource: net::ERR_|Could not reach Cloud Firestore backend/;
+/** In a browser, Firestore's transport requests this image after a connection failure. */
+const CONNECTIVITY_PROBE_URL = 'https://www.google.com/images/cleardot.gif?';
 
 function isCallableRefusal(message: ConsoleMessage) {
   return (
@@ -28,14 +30,16 @@ export async function watchViolations(page: Page, wasNetworkInterrupted: () => b
     violations.push(`Console error: ${description}`);
   });
   await page.context().route(NON_LOOPBACK_URL, (route) => {
-    violations.push(`Non-loopback request: ${route.request().url()}`);
+    const url = route.request().url();
+    const isExpected = wasNetworkInterrupted() && url.startsWith(CONNECTIVITY_PROBE_URL);
+    if (!isExpected) violations.push(`Non-loopback request: ${url}`);
     return route.abort();
   });
 
   return {
     /** Ignores later console errors whose text or source URL matches `pattern`. */
     allowConsoleError: (pattern: RegExp) => void allowedPatterns.push(pattern),
-    /** Returns the recorded violations and clears them. */
-    takeViolations: () => violations.splice(0),
+    /** Returns the distinct recorded violations and clears them. */
+    takeViolations: () => [...new Set(violations.splice(0))],
   };
 }
