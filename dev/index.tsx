@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { App } from '../App';
 import { createServices } from '../src/services/services';
 import { installBarcodeDetector } from './app/barcodeDetector';
@@ -35,12 +36,12 @@ const services = createServices({
 
 function DevRoot(): ReactNode {
   return (
-    <>
+    <View style={{ flex: 1 }}>
       {hasClockControl && <ClockControl />}
       <NotificationBanner />
       <App services={services} />
       <LoginChooser />
-    </>
+    </View>
   );
 }
 

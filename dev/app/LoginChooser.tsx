@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { EMAIL_DOMAIN, getCampusEmail } from '../campus';
+import { getCampusEmail } from '../campus';
 import { DEMO_LOGINS } from '../demo/logins';
 import { useLoginPrompt } from './loginPrompt';
 
@@ -35,7 +35,7 @@ export function LoginChooser(): ReactNode {
       <form action={(fields) => prompt.accept(fields.get('email') as string)}>
         <label>
           Other email
-          <input name="email" type="email" placeholder={`id@${EMAIL_DOMAIN}`} required />
+          <input name="email" type="email" required />
         </label>
         <button>Use email</button>
       </form>

@@ -17,7 +17,8 @@ export function connectControlEvents(): void {
   const stream = new EventSource(`${CONTROL_URL}/events`);
   for (const name of ['clock', 'push'] as const) {
     stream.addEventListener(name, ({ data }: MessageEvent<string>) => {
-      controlEvents.emit(name, JSON.parse(data) as never);
+      // A loopback stream can stay open while the browser is offline.
+      if (navigator.onLine) controlEvents.emit(name, JSON.parse(data) as never);
     });
   }
   stream.addEventListener('error', () => {
