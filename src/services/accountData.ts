@@ -6,7 +6,7 @@ import { selectUid } from '../store/selectors';
 import type { Unsubscribe } from '../types/subscriptions';
 import { closeDeletedAccount, closeExpiredAccount, receiveProfile } from './account';
 import { reportInterruption, reportServerState } from './connection';
-import { loadBackendAs, logFailure, requireUid, type ServiceContext } from './context';
+import { logFailure, requireUid, type ServiceContext } from './context';
 import { receiveFriendships, receivePresence, watchFriendPresence } from './friendPresence';
 import { startHeartbeat } from './heartbeat';
 import { combineSubscriptions, observeState } from './subscriptions';
@@ -97,10 +97,4 @@ export async function refreshAccountData(context: ServiceContext): Promise<void>
   const pinnedIds = selectPinnedFriends(context.store.getState()).map(({ friendId }) => friendId);
   if (pinnedIds.length === 0) return;
   receivePresence(context, uid, pinnedIds, await backend.queryPresence(pinnedIds).read());
-}
-
-export async function refreshProfile(context: ServiceContext): Promise<void> {
-  const uid = requireUid(context);
-  const backend = await loadBackendAs(context, uid);
-  receiveProfile(context, uid, await backend.queryProfile(uid).read());
 }

@@ -1,5 +1,5 @@
 import { selectPhase } from '../store/selectors';
-import { refreshAccountData, refreshProfile } from './accountData';
+import { refreshAccountData } from './accountData';
 import { reconcileAlerts } from './alertSchedule';
 import { logFailure, type ServiceContext } from './context';
 import { notifyNewEvents } from './eventAlerts';
@@ -8,26 +8,37 @@ import { refreshSessions, syncTimetableIfDue } from './timetable';
 import { publishWidgets } from './widgetFeed';
 import type { WriteQueue } from './writeQueue';
 
-async function refreshTimetable(context: ServiceContext): Promise<void> {
-  const hasSynced = await syncTimetableIfDue(context).catch(logFailure);
-  if (hasSynced) await refreshProfile(context);
+/** Stops at the first failure, so a dead network costs one timeout and not one for each step. */
+async function exchangeWithServer(context: ServiceContext, queue: WriteQueue): Promise<void> {
+  if (selectPhase(context.store.getState()) !== 'ready') return;
+  await queue.flush();
+  await refreshAccountData(context);
   await refreshSessions(context);
+  await publishStatus(context);
 }
 
-/** Does once what the running app does continuously. A failed step does not stop the next. */
+async function updateDeviceOutputs(context: ServiceContext): Promise<void> {
+  await notifyNewEvents(context).catch(logFailure);
+  await reconcileAlerts(context).catch(logFailure);
+  await publishWidgets(context).catch(logFailure);
+  await context.persistence.flush();
+}
+
+/** Does once what the running app does continuously. */
 export async function runBackgroundRefresh(
   context: ServiceContext,
   queue: WriteQueue,
 ): Promise<void> {
-  const { store, persistence, clock } = context;
-  await persistence.hydrate();
-  store.setState({ now: clock.now() });
+  await context.persistence.hydrate();
+  context.store.setState({ now: context.clock.now() });
 
-  const serverSteps = [queue.flush, refreshAccountData, refreshTimetable, publishStatus];
-  const deviceSteps = [notifyNewEvents, reconcileAlerts, publishWidgets];
-  const isReady = selectPhase(store.getState()) === 'ready';
-  for (const runStep of isReady ? [...serverSteps, ...deviceSteps] : deviceSteps) {
-    await runStep(context).catch(logFailure);
+  async function refreshDevice(): Promise<void> {
+    await exchangeWithServer(context, queue).catch(logFailure);
+    await updateDeviceOutputs(context);
   }
-  await persistence.flush();
+
+  await refreshDevice();
+  // A portal sync can outlast the system's time limit, so it comes after everything else.
+  const hasSynced = await syncTimetableIfDue(context).catch(logFailure);
+  if (hasSynced) await refreshDevice();
 }

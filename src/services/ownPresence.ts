@@ -1,6 +1,11 @@
 import { getStatus, toPublishedStatus } from '../domain/status';
 import type { AppState } from '../store/appStore';
-import { selectIsLive, selectOwnAvailability, selectOwnStatus } from '../store/selectors';
+import {
+  selectIsLive,
+  selectMissingVersion,
+  selectOwnAvailability,
+  selectOwnStatus,
+} from '../store/selectors';
 import type { Unsubscribe } from '../types/subscriptions';
 import { watchForeground } from '../platform/deviceEvents';
 import { loadBackendAs, logFailure, requireUid, type ServiceContext } from './context';
@@ -15,19 +20,24 @@ export async function publishStatus(context: ServiceContext): Promise<void> {
   await backend.publishStatus(uid, toPublishedStatus(status, now));
 }
 
+/** A status from an outdated timetable is not published. */
+function selectCanPublish(state: AppState): boolean {
+  return selectIsLive(state) && selectMissingVersion(state) === null;
+}
+
 /** Publishes the status on connecting, on each return to the app, and at each boundary. */
 export function startStatusPublishing(context: ServiceContext): Unsubscribe {
   function selectTriggers(state: AppState): unknown[] {
     const { kind, until, source } = selectOwnStatus(state);
-    return [selectIsLive(state), kind, until, source];
+    return [selectCanPublish(state), kind, until, source];
   }
 
-  function publishIfLive(): void {
-    if (selectIsLive(context.store.getState())) publishStatus(context).catch(logFailure);
+  function publishIfPossible(): void {
+    if (selectCanPublish(context.store.getState())) publishStatus(context).catch(logFailure);
   }
 
   return combineSubscriptions([
-    observeState(context.store, selectTriggers, publishIfLive),
-    watchForeground(publishIfLive),
+    observeState(context.store, selectTriggers, publishIfPossible),
+    watchForeground(publishIfPossible),
   ]);
 }

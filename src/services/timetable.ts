@@ -1,18 +1,17 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import { AUTOMATIC_SYNC_INTERVAL_HOURS } from '../constants/limits';
 import { watchForeground } from '../platform/deviceEvents';
-import { updateAccount, type AppState } from '../store/appStore';
-import { selectIsLive, selectPhase, selectUnreadChanges } from '../store/selectors';
+import { updateAccount } from '../store/appStore';
+import {
+  selectIsLive,
+  selectMissingVersion,
+  selectPhase,
+  selectUnreadChanges,
+} from '../store/selectors';
 import type { Unsubscribe } from '../types/subscriptions';
 import type { SyncOutcome } from '../types/sync';
 import { callServer, loadBackendAs, logFailure, requireUid, type ServiceContext } from './context';
 import { combineSubscriptions, observeState } from './subscriptions';
-
-/** Returns the server's timetable version when it differs from the saved one. */
-function selectMissingVersion({ account }: AppState): string | null {
-  const version = account.profile?.timetableVersion ?? null;
-  return version === account.timetable?.version ? null : version;
-}
 
 /** Reads the Sessions, but only when they have changed since the last read. */
 export async function refreshSessions(context: ServiceContext): Promise<void> {

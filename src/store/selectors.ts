@@ -41,6 +41,12 @@ export function selectSessions(state: AppState): Session[] | null {
   return state.account.timetable?.sessions ?? null;
 }
 
+/** Returns the server's timetable version when it differs from the saved one. */
+export function selectMissingVersion({ account }: AppState): string | null {
+  const version = account.profile?.timetableVersion ?? null;
+  return version === account.timetable?.version ? null : version;
+}
+
 /** Confirmed data with the queued writes applied. Removing a write from the queue rolls it back. */
 export const selectEditedData = createSelector(
   [
