@@ -1,0 +1,40 @@
+import type { FriendAction } from '../../../src/types/friends';
+import type { Student } from './students';
+
+export function getFriendshipReference(first: Student, second: Student) {
+  return first.server.database.friendships.doc([first.uid, second.uid].sort().join('_'));
+}
+
+export async function readFriendship(first: Student, second: Student) {
+  return (await getFriendshipReference(first, second).get()).data()!;
+}
+
+/** Applies `action` to `friendshipId`, which defaults to the pair's current friendship. */
+export async function applyAction(
+  actor: Student,
+  action: FriendAction,
+  other: Student,
+  friendshipId?: string,
+) {
+  const target = {
+    friendId: other.uid,
+    friendshipId: friendshipId ?? (await readFriendship(actor, other)).id,
+  };
+  if (action === 'remove') return actor.call('removeFriend', target);
+  if (action === 'block') return actor.call('blockStudent', target);
+  return actor.call('respondRequest', { ...target, response: action });
+}
+
+export async function createFriendship(requester: Student, addressee: Student) {
+  await requester.sendRequest(addressee);
+  await applyAction(addressee, 'accept', requester);
+}
+
+export async function scanCode(scanner: Student, owner: Student, { confirm = true } = {}) {
+  const { qrToken } = await owner.readProfile();
+  return scanner.call('pairByToken', { token: qrToken, confirm });
+}
+
+export function readFriendCounts(...students: Student[]) {
+  return Promise.all(students.map(async (student) => (await student.readProfile()).friendCount));
+}

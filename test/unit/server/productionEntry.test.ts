@@ -1,0 +1,11 @@
+import campusFile from '../../../config/campus.json';
+import { createFunctions, type ServerAdapters } from '../../../functions/src/createFunctions';
+import * as entry from '../../../functions/src/index';
+import { parseCampusSettings } from '../../../src/domain/campusSettings';
+
+const campus = parseCampusSettings(campusFile);
+
+test('the production entry exports every function that createFunctions returns', () => {
+  const functions = createFunctions({ campus } as ServerAdapters);
+  expect(Object.keys(entry).sort()).toEqual(Object.keys(functions).sort());
+});
