@@ -1,7 +1,9 @@
-import type { Browser, BrowserContextOptions, Page } from '@playwright/test';
+import { expect, type Browser, type BrowserContextOptions, type Page } from '@playwright/test';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { EXPORTED_APP_URL } from '../../../dev/addresses';
 import { DEV_KEY_PREFIX, parseDevState, type DevState } from '../../../dev/app/devStorage';
+import { adminFirestore } from '../../../dev/backend/admin';
+import { COLLECTIONS } from '../../../src/constants/collections';
 import { parseTestTime } from '../../support/time';
 import { DEVICE_DEFAULTS } from './browser';
 import { createNetworkControl } from './network';
@@ -50,11 +52,17 @@ function createStandInReaders(page: Page) {
     return parseDevState(name, json);
   }
 
+  async function waitForPushRegistration() {
+    const token = await readState('pushToken');
+    const query = adminFirestore.collection(COLLECTIONS.deviceTokens).where('token', '==', token);
+    await expect.poll(async () => (await query.get()).size, 'registered push tokens').toBe(1);
+  }
+
   return {
+    waitForPushRegistration,
     readScheduledAlerts: () => readState('scheduledAlerts'),
     readDeliveredAlerts: () => readState('deliveredAlerts'),
     readPushes: () => readState('receivedPushes'),
-    readPushToken: () => readState('pushToken'),
     readWidgetTimelines: () => readState('widgetTimelines'),
   };
 }
@@ -73,7 +81,7 @@ function createAppControl(page: Page) {
     },
     /** Resolves once the sign-in screen has closed. */
     async signIn({ email }: { email: string }) {
-      const signInButton = page.getByRole('button', { name: 'Continue with Google' });
+      const signInButton = page.getByRole('button', { name: /(Continue|Retry) with Google/ });
       await signInButton.click();
       await page.getByLabel('Other email').fill(email);
       await page.getByRole('button', { name: 'Use email' }).click();
@@ -104,7 +112,7 @@ export async function createDevice(
     ...contextOptions,
   });
   const page = await context.newPage();
-  const { wasNetworkInterrupted, ...networkControl } = createNetworkControl(page);
+  const { wasNetworkInterrupted, ...networkControl } = await createNetworkControl(page);
 
   return {
     page,

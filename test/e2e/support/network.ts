@@ -16,16 +16,28 @@ function serveAppFile(route: Route) {
   return route.fulfill({ path: path.join(EXPORTED_APP_DIRECTORY, fileName) });
 }
 
+/** Runs in the page. A route cannot affect a response that is already streaming. */
+function installStreamAbort() {
+  const nativeFetch = window.fetch;
+  let controller = new AbortController();
+  window.addEventListener('abortstreams', () => {
+    controller.abort();
+    controller = new AbortController();
+  });
+  window.fetch = (input, init) => {
+    const isFirestoreStream = input instanceof Request && input.url.includes('/channel?');
+    return nativeFetch(input, isFirestoreStream ? { ...init, signal: controller.signal } : init);
+  };
+}
+
 /** Controls one device's network. Each state persists across a reload. */
-export function createNetworkControl(page: Page) {
+export async function createNetworkControl(page: Page) {
   const context = page.context();
   const heldRoutes: Route[] = [];
   let wasInterrupted = false;
 
-  /** Neither offline mode nor a route affects a response that is already streaming. */
-  function abortOpenStreams() {
-    return page.evaluate(() => window.stop());
-  }
+  await page.addInitScript(installStreamAbort);
+  const abortOpenStreams = () => page.evaluate(() => dispatchEvent(new Event('abortstreams')));
 
   return {
     wasNetworkInterrupted: () => wasInterrupted,
