@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import type { SyncFailureCause } from '../../../src/types/sync';
 import { PortalError } from './portalError';
-import { MAX_REDIRECTS, MAX_RESPONSE_BYTES, REQUEST_TIMEOUT_MS } from './portalLimits';
+import { assertFeedLimit, MAX_REDIRECTS, REQUEST_TIMEOUT_MS } from './portalLimits';
 
 type CausesByStatus = Partial<Record<number, SyncFailureCause>>;
 
@@ -62,18 +62,12 @@ async function followRedirects(request: DownloadRequest, signal: AbortSignal): P
   throw new PortalError('redirect_refused', `The request exceeds ${MAX_REDIRECTS} redirects.`);
 }
 
-export function assertResponseSize(byteCount: number): void {
-  if (byteCount > MAX_RESPONSE_BYTES) {
-    throw new PortalError('feed_too_large', `The content exceeds ${MAX_RESPONSE_BYTES} bytes.`);
-  }
-}
-
 async function readBody(body: AsyncIterable<Uint8Array> | null): Promise<Buffer> {
   const chunks: Uint8Array[] = [];
   let byteCount = 0;
   for await (const chunk of body ?? []) {
     byteCount += chunk.length;
-    assertResponseSize(byteCount);
+    assertFeedLimit('bytes', byteCount);
     chunks.push(chunk);
   }
   return Buffer.concat(chunks);

@@ -25,14 +25,19 @@ function findWeeklyRuns(classes: readonly DatedClass[]): WeeklyRun[] {
     .map((datedClass) => ({ datedClass, epochDay: toEpochDay(datedClass.date) }))
     .sort((left, right) => left.epochDay - right.epochDay);
 
+  const runs: WeeklyRun[] = [];
   const runsByLastDay = new Map<number, WeeklyRun[]>();
   for (const { datedClass, epochDay } of sortedClasses) {
-    const previousRun = runsByLastDay.get(epochDay - daysInWeek)?.shift();
-    const runs = runsByLastDay.get(epochDay) ?? [];
-    runs.push({ firstClass: previousRun?.firstClass ?? datedClass, lastDate: datedClass.date });
-    runsByLastDay.set(epochDay, runs);
+    let run = runsByLastDay.get(epochDay - daysInWeek)?.shift();
+    if (run) {
+      run.lastDate = datedClass.date;
+    } else {
+      run = { firstClass: datedClass, lastDate: datedClass.date };
+      runs.push(run);
+    }
+    runsByLastDay.set(epochDay, runsByLastDay.get(epochDay)?.concat(run) ?? [run]);
   }
-  return [...runsByLastDay.values()].flat();
+  return runs;
 }
 
 /** Omits room and lecturer, so that a change to either keeps the id. `date` implies the weekday. */
@@ -41,6 +46,24 @@ function hashIdentity({ courseCode, title, kind, start, end, date }: DatedClass)
     .update(JSON.stringify([courseCode, title, kind, start, end, date]))
     .digest('hex')
     .slice(0, HASH_LENGTH);
+}
+
+function toSession({ firstClass, lastDate: validTo }: WeeklyRun, externalId: string): Session {
+  const { date: validFrom, start, end, courseCode, title, kind, room, lecturer } = firstClass;
+  const weekday = getWeekday(validFrom);
+  return {
+    externalId,
+    weekday,
+    validFrom,
+    validTo,
+    start,
+    end,
+    courseCode,
+    title,
+    kind,
+    room,
+    lecturer,
+  };
 }
 
 /**
@@ -53,14 +76,11 @@ export function foldSessions(classes: readonly DatedClass[]): Session[] {
     .flatMap(([, identicalClasses]) => findWeeklyRuns(identicalClasses));
 
   // Parallel classes can share a hash, so the id ends with an index among those that do.
-  const runsByHash = groupBy(runs, ({ firstClass }) => hashIdentity(firstClass));
-  return [...runsByHash].flatMap(([hash, parallelRuns]) =>
-    parallelRuns.map(({ firstClass: { date, ...details }, lastDate }, index) => ({
-      ...details,
-      externalId: `${hash}-${index}`,
-      weekday: getWeekday(date),
-      validFrom: date,
-      validTo: lastDate,
-    })),
-  );
+  const countsByHash = new Map<string, number>();
+  return runs.map((run) => {
+    const hash = hashIdentity(run.firstClass);
+    const index = countsByHash.get(hash) ?? 0;
+    countsByHash.set(hash, index + 1);
+    return toSession(run, `${hash}-${index}`);
+  });
 }

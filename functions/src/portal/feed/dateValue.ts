@@ -18,6 +18,8 @@ export interface DateValue extends WallTime {
   utcOffset: number | null;
 }
 
+const MIN_DAYS_IN_MONTH = 28;
+
 // Also accepts the ISO 8601 separators and offsets that some producers write.
 const DATE_VALUE =
   /^(\d{4})-?(0[1-9]|1[0-2])-?(0[1-9]|[12]\d|3[01])(?:T(\d\d):?([0-5]\d)(?::?\d\d(?:\.\d+)?)?)?(Z|[+-]\d\d:?\d\d)?$/i;
@@ -30,14 +32,19 @@ export function parseUtcOffset(text: string): number | null {
   return (sign === '-' ? -1 : 1) * (Number(hours) * minutesInHour + Number(minutes));
 }
 
+function isExistingDay(year: number, month: number, day: number): boolean {
+  return day <= MIN_DAYS_IN_MONTH || day <= ICAL.Time.daysInMonth(month, year);
+}
+
 /** Returns null unless `text` is an existing date or date-time. */
 export function parseDateValue(text: string): DateValue | null {
   const match = DATE_VALUE.exec(text.trim());
   if (!match) return null;
   const [, year, month, day, hours, minutes, offset] = match;
   const minute = Number(hours ?? 0) * minutesInHour + Number(minutes ?? 0);
-  const dayCount = ICAL.Time.daysInMonth(Number(month), Number(year));
-  if (Number(day) > dayCount || minute > minutesInDay) return null;
+  if (minute > minutesInDay || !isExistingDay(Number(year), Number(month), Number(day))) {
+    return null;
+  }
   return {
     date: `${year}-${month}-${day}`,
     minute,

@@ -1,9 +1,10 @@
 import { addDays, toEpochDay } from '../../../../src/domain/calendar';
 import { toCampusTime, toInstant } from '../../../../src/domain/campusTime';
 import type { CampusDate, Instant } from '../../../../src/types/time';
+import { assertFeedLimit } from '../portalLimits';
 import type { ClassFields } from './classFields';
 import type { FeedEntry, ZonedTime } from './feedEntry';
-import { listProperties } from './parseCalendar';
+import { findProperty, listProperties } from './parseCalendar';
 import type { RuleExpander } from './recurrenceRule';
 import type { Series } from './series';
 
@@ -17,7 +18,7 @@ export interface Instance {
   isRecurring: boolean;
 }
 
-interface ExpansionOptions {
+export interface ExpansionOptions {
   timezone: string;
   expandRule: RuleExpander;
   /** Every instance that starts by this time is returned. Later ones may be. */
@@ -49,13 +50,17 @@ function createTimeMatcher(
     instants.has(instant) || (dates.size > 0 && dates.has(toCampusTime(instant, timezone).date));
 }
 
-/** Returns the recurrence set of `entry`: DTSTART, RRULE and RDATE, minus EXRULE and EXDATE. */
-function expandMaster(entry: FeedEntry, limit: Instant, options: ExpansionOptions): Instance[] {
+/** Returns the instances that DTSTART, RRULE, RDATE and EXRULE define. */
+function expandEntry(entry: FeedEntry, options: ExpansionOptions): Instance[] {
   if (!entry.start) return [];
   const { value: firstTime, zone, instant: firstStart } = entry.start;
   const { fields } = entry;
   const duration = entry.duration ?? 0;
-  const context = { start: firstTime, zone, localZone: entry.localZone, limit };
+  if (!findProperty(entry.event, 'rrule') && entry.listedDates.length === 0) {
+    return [{ fields, start: firstStart, duration, isRecurring: false }];
+  }
+
+  const context = { start: firstTime, zone, localZone: entry.localZone, limit: options.limit };
   const expandRules = (name: 'rrule' | 'exrule'): Instant[][] =>
     listProperties(entry.event, name).map(({ value }) => options.expandRule(value, context));
 
@@ -74,8 +79,20 @@ function expandMaster(entry: FeedEntry, limit: Instant, options: ExpansionOption
   }
 
   for (const start of expandRules('exrule').flat()) instancesByStart.delete(start);
-  const isExcluded = createTimeMatcher(entry.excludedDates, options.timezone);
-  return [...instancesByStart.values()].filter(({ start }) => !isExcluded(start));
+  return [...instancesByStart.values()];
+}
+
+/** Returns the instances of `masters` that no EXDATE excludes. */
+function expandMasters(masters: readonly FeedEntry[], options: ExpansionOptions): Instance[] {
+  const instances: Instance[] = [];
+  for (const master of masters) {
+    if (!options.isClass(master)) continue;
+    const isExcluded = createTimeMatcher(master.excludedDates, options.timezone);
+    for (const instance of expandEntry(master, options)) {
+      if (!isExcluded(instance.start)) instances.push(instance);
+    }
+  }
+  return instances;
 }
 
 function listRangeOverrides(overrides: readonly FeedEntry[]): RangeOverride[] {
@@ -112,17 +129,16 @@ export function expandSeries(
   options: ExpansionOptions,
 ): Instance[] {
   const { timezone, isClass } = options;
-  const expandMasters = (limit: Instant): Instance[] =>
-    masters.filter(isClass).flatMap((master) => expandMaster(master, limit, options));
-  if (overrides.length === 0) return expandMasters(options.limit);
+  if (overrides.length === 0) return expandMasters(masters, options);
 
   const recurrenceIds = overrides.flatMap(({ recurrenceId }) => recurrenceId ?? []);
   const isOverridden = createTimeMatcher(recurrenceIds, timezone);
   const rangeOverrides = listRangeOverrides(overrides);
+  assertFeedLimit('rangeOverrides', rangeOverrides.length);
   // A range override can move an occurrence from after `options.limit` to before it.
   const maxAdvance = rangeOverrides.reduce((max, { from, to }) => Math.max(max, from - to), 0);
 
-  const masterInstances = expandMasters(options.limit + maxAdvance)
+  const masterInstances = expandMasters(masters, { ...options, limit: options.limit + maxAdvance })
     .filter(({ start }) => !isOverridden(start))
     .flatMap((instance) => {
       const override = rangeOverrides.findLast(({ from }) => from <= instance.start);

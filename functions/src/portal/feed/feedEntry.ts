@@ -7,6 +7,7 @@ import {
   findProperty,
   getValue,
   listProperties,
+  unescapeText,
   type Component,
   type Property,
 } from './parseCalendar';
@@ -69,6 +70,37 @@ function measureDuration(start: ZonedTime, endText: string, localZone: Zone): nu
   return end && end.instant - start.instant;
 }
 
+function getPropertyZone({ parameters }: Property, localZone: Zone, zones: ZoneResolver): Zone {
+  return parameters.tzid ? zones.resolveZone(parameters.tzid) : localZone;
+}
+
+function readTime(
+  property: Property | undefined,
+  localZone: Zone,
+  zones: ZoneResolver,
+): ZonedTime | null {
+  if (!property) return null;
+  return parseZonedTime(property.value, getPropertyZone(property, localZone, zones));
+}
+
+/** Reads RDATE or EXDATE properties, ignoring invalid values. */
+function readDateLists(
+  properties: readonly Property[],
+  localZone: Zone,
+  zones: ZoneResolver,
+): ListedDate[] {
+  const listedDates: ListedDate[] = [];
+  for (const property of properties) {
+    const zone = getPropertyZone(property, localZone, zones);
+    for (const text of unescapeText(property.value).split(',')) {
+      const [startText = '', endText = ''] = text.split('/');
+      const start = parseZonedTime(startText, zone);
+      if (start) listedDates.push({ start, duration: measureDuration(start, endText, zone) });
+    }
+  }
+  return listedDates;
+}
+
 export function readEntry(event: Component, fields: ClassFields, zones: ZoneResolver): FeedEntry {
   const recurrenceIdProperty = findProperty(event, 'recurrence-id');
   const startProperty = findProperty(event, 'dtstart') ?? recurrenceIdProperty;
@@ -76,23 +108,11 @@ export function readEntry(event: Component, fields: ClassFields, zones: ZoneReso
   const startTzid = startProperty?.parameters.tzid;
   const localZone = startTzid ? zones.resolveZone(startTzid) : zones.campusZone;
 
-  const getZone = ({ parameters }: Property): Zone =>
-    parameters.tzid ? zones.resolveZone(parameters.tzid) : localZone;
-
-  const readTime = (property: Property | undefined): ZonedTime | null =>
-    property ? parseZonedTime(property.value, getZone(property)) : null;
-
-  const readDateList = (property: Property): ListedDate[] =>
-    property.value.split(',').flatMap((text) => {
-      const [startText = '', endText = ''] = text.split('/');
-      const zone = getZone(property);
-      const start = parseZonedTime(startText, zone);
-      return start ? { start, duration: measureDuration(start, endText, zone) } : [];
-    });
-
-  const start = readTime(startProperty);
+  const start = readTime(startProperty, localZone, zones);
   const duration =
-    start && endProperty ? measureDuration(start, endProperty.value, getZone(endProperty)) : null;
+    start && endProperty
+      ? measureDuration(start, endProperty.value, getPropertyZone(endProperty, localZone, zones))
+      : null;
   const hasInvalidEnd = endProperty !== undefined && duration === null;
 
   return {
@@ -104,11 +124,11 @@ export function readEntry(event: Component, fields: ClassFields, zones: ZoneReso
     start: hasInvalidEnd ? null : start,
     duration,
     localZone,
-    listedDates: listProperties(event, 'rdate').flatMap(readDateList),
-    excludedDates: listProperties(event, 'exdate')
-      .flatMap(readDateList)
-      .map((listedDate) => listedDate.start),
-    recurrenceId: readTime(recurrenceIdProperty),
+    listedDates: readDateLists(listProperties(event, 'rdate'), localZone, zones),
+    excludedDates: readDateLists(listProperties(event, 'exdate'), localZone, zones).map(
+      (listedDate) => listedDate.start,
+    ),
+    recurrenceId: readTime(recurrenceIdProperty, localZone, zones),
     isThisAndFuture: recurrenceIdProperty?.parameters.range?.toUpperCase() === 'THISANDFUTURE',
   };
 }

@@ -7,15 +7,33 @@ const TEXT_SOURCES = ['summary', 'location', 'description', 'categories', 'organ
 /** The text properties of a feed entry that patterns can search. */
 export type EntryText = Record<(typeof TEXT_SOURCES)[number], string>;
 
+const matcherSchema = v.strictObject({
+  sources: v.pipe(v.array(v.picklist(TEXT_SOURCES)), v.nonEmpty('Must list at least one source')),
+  regex: regExpSourceSchema,
+  matchCase: v.optional(v.boolean(), false),
+});
+
+export interface Matcher {
+  sources: (keyof EntryText)[];
+  regex: RegExp;
+}
+
+function compileMatcher({
+  sources,
+  regex,
+  matchCase,
+}: v.InferOutput<typeof matcherSchema>): Matcher {
+  // Entry text is normalized, so a label pasted from a web page has to be normalized too.
+  const source = regex.normalize().replace(/[^\S\n]/g, ' ');
+  return { sources, regex: new RegExp(source, matchCase ? 'gmu' : 'gimu') };
+}
+
+/** A pattern with `when` applies only to the entries that `when` matches. */
 const patternSchema = v.pipe(
-  v.strictObject({
-    sources: v.pipe(v.array(v.picklist(TEXT_SOURCES)), v.nonEmpty('Must list at least one source')),
-    regex: regExpSourceSchema,
-    matchCase: v.optional(v.boolean(), false),
-  }),
-  v.transform(({ sources, regex, matchCase }) => ({
-    sources,
-    regex: new RegExp(regex, matchCase ? 'mu' : 'imu'),
+  v.strictObject({ ...matcherSchema.entries, when: v.optional(matcherSchema) }),
+  v.transform(({ when, ...matcher }) => ({
+    ...compileMatcher(matcher),
+    when: when ? compileMatcher(when) : null,
   })),
 );
 

@@ -1,7 +1,8 @@
 import type { DatedClass } from '../../../../src/types/timetable';
 import { groupBy } from '../groupBy';
 import { MAX_FIELD_LENGTHS } from '../portalLimits';
-import { formatField, type ClassFields } from './classFields';
+import { formatField, VALUE_SEPARATOR, type ClassFields } from './classFields';
+import { listRoomsOn } from './datedRooms';
 import type { DaySegment } from './daySegments';
 
 /** One feed entry on one date. A class in several rooms has one listing per room. */
@@ -10,27 +11,38 @@ export interface Listing {
   fields: ClassFields;
 }
 
-function getClassKey({ segment, fields }: Listing): string {
-  return `${segment.date} ${segment.start} ${segment.end} ${fields.identity}`;
+function getTimeKey({ segment }: Listing): string {
+  return `${segment.date} ${segment.start} ${segment.end}`;
+}
+
+function listRooms({ segment, fields }: Listing): string[] {
+  const rooms = listRoomsOn(fields.datedRooms, segment.date);
+  return rooms.length > 0 ? rooms : [fields.room];
 }
 
 /** Sorts the values, so that a reordered feed gives the same result. */
-function joinField(listings: readonly Listing[], name: 'room' | 'lecturer'): string {
-  const values = new Set(listings.flatMap(({ fields }) => fields[name] || []));
-  return formatField([...values].sort().join(' / '), MAX_FIELD_LENGTHS[name]);
+function joinValues(values: string[], maxLength: number): string {
+  const distinctValues = [...new Set(values)].filter((value) => value !== '').sort();
+  return formatField(distinctValues.join(VALUE_SEPARATOR), maxLength);
+}
+
+function toDatedClass(listings: [Listing, ...Listing[]]): DatedClass {
+  const { date, start, end } = listings[0].segment;
+  const { courseCode, title, kind, room, lecturer, datedRooms } = listings[0].fields;
+  const datedClass = { date, start, end, courseCode, title, kind, room, lecturer };
+  if (listings.length === 1 && datedRooms.length === 0) return datedClass;
+
+  const lecturers = listings.map(({ fields }) => fields.lecturer ?? '');
+  return {
+    ...datedClass,
+    room: joinValues(listings.flatMap(listRooms), MAX_FIELD_LENGTHS.room),
+    lecturer: joinValues(lecturers, MAX_FIELD_LENGTHS.lecturer) || null,
+  };
 }
 
 /** Returns one class for each set of listings that differ only in room or lecturer. */
-export function mergeRooms(listings: Iterable<Listing>): DatedClass[] {
-  return [...groupBy(listings, getClassKey).values()].map((group) => {
-    const { date, start, end } = group[0].segment;
-    const { courseCode, title, kind, room, lecturer } = group[0].fields;
-    const datedClass = { date, start, end, courseCode, title, kind, room, lecturer };
-    if (group.length === 1) return datedClass;
-    return {
-      ...datedClass,
-      room: joinField(group, 'room'),
-      lecturer: joinField(group, 'lecturer') || null,
-    };
-  });
+export function mergeRooms(listings: readonly Listing[]): DatedClass[] {
+  return [...groupBy(listings, ({ fields }) => fields.identity).values()]
+    .flatMap((sameClassListings) => [...groupBy(sameClassListings, getTimeKey).values()])
+    .map(toDatedClass);
 }

@@ -1,16 +1,21 @@
 import ICAL from 'ical.js';
+import { getOrCompute } from '../getOrCompute';
 import { PortalError } from '../portalError';
-import { MAX_COMPONENT_DEPTH, MAX_COMPONENTS } from '../portalLimits';
+import { assertFeedLimit } from '../portalLimits';
 
 // `ICAL.parse` rejects a whole feed for one bad line, even in a property that is never read, and
-// accepts any END for any BEGIN. So this module tracks the nesting, and ical.js parses the lines.
+// accepts any END for any BEGIN. So this module selects the lines and tracks the nesting, and
+// ical.js parses the parameters and the text escapes.
 
-const TEXT_PROPERTIES = ['summary', 'location', 'description', 'categories', 'tzid'] as const;
-const RAW_PROPERTIES = [
+const PROPERTY_NAMES = [
+  'summary',
+  'location',
+  'description',
+  'categories',
+  'organizer',
   'uid',
   'sequence',
   'status',
-  'organizer',
   'dtstart',
   'dtend',
   'duration',
@@ -19,15 +24,16 @@ const RAW_PROPERTIES = [
   'exrule',
   'exdate',
   'recurrence-id',
+  'tzid',
   'tzoffsetfrom',
   'tzoffsetto',
 ] as const;
 
-type PropertyName = (typeof TEXT_PROPERTIES | typeof RAW_PROPERTIES)[number];
+type PropertyName = (typeof PROPERTY_NAMES)[number];
 
 export interface Property {
-  name: PropertyName;
   parameters: { tzid?: string; range?: string; cn?: string };
+  /** As written in the feed. Pass a text value through `unescapeText`. */
   value: string;
 }
 
@@ -38,67 +44,83 @@ export interface Component {
   children: Component[];
 }
 
-type JCalProperty = [PropertyName, Property['parameters'], type: string, value: string];
+/** The part of a content line before its value, in jCal form (RFC 7265). */
+type LineHead = [name: PropertyName, parameters: Property['parameters']];
 
-/** Makes ical.js unescape text properties and leave every other value as written. */
-const DESIGN_SET = {
-  ...ICAL.design.icalendar,
-  param: {},
-  value: { text: (ICAL.design.icalendar.value as { text: unknown }).text },
-  property: Object.fromEntries(TEXT_PROPERTIES.map((name) => [name, { defaultType: 'text' }])),
-};
-
-/** Captures the keyword and the component name of a BEGIN or END line. */
-const RELEVANT_LINE = new RegExp(
-  `^(begin|end): *([\\w-]*)|^(?:${[...TEXT_PROPERTIES, ...RAW_PROPERTIES].join('|')})[;:][^\\r\\n]*`,
-  'gim',
-);
+const BOUNDARY_LINE = String.raw`(?:(begin)|end): *([\w-]*)`;
+const PARAMETERS = String.raw`;[^":\r\n]*(?:"[^"\r\n]*"[^":\r\n]*){0,20}`;
+const PROPERTY_LINE = String.raw`((?:${PROPERTY_NAMES.join('|')})(?=[;:])(?:${PARAMETERS})?:?)([^\r\n]*)`;
+const RELEVANT_LINE = new RegExp(`^(?:${BOUNDARY_LINE}|${PROPERTY_LINE})`, 'gim');
 
 /** Unfolds before decoding, because producers fold inside multibyte characters. */
 function decodeLines(body: Buffer): string {
-  const unfoldedBytes = body.toString('latin1').replace(/(?:\r{0,2}\n|\r)[ \t]/g, '');
-  return new TextDecoder().decode(Buffer.from(unfoldedBytes, 'latin1'));
+  const unfoldedBytes = body.toString('latin1').replace(/(?:\r\r?\n|\n|\r)[ \t]/g, '');
+  return Buffer.from(unfoldedBytes, 'latin1').toString('utf8');
 }
 
-function parseLine(line: string): Property {
+function parseLineHead(headText: string): LineHead {
+  assertFeedLimit('parameterLength', headText.length);
   try {
-    const [name, parameters, , value] = ICAL.parse.property(line, DESIGN_SET) as JCalProperty;
-    return { name, parameters, value: value.trim() };
+    // An empty design set stops ical.js from interpreting the absent value.
+    const designSet = { value: {}, param: {}, property: {}, propertyGroups: false };
+    return ICAL.parse.property(headText, designSet) as LineHead;
   } catch {
-    const [name] = line.split(/[;:]/, 1);
+    const [name] = headText.split(';', 1);
     throw new PortalError('feed_malformed', `A ${name} property has invalid parameters.`);
   }
 }
 
-/** Ignores a blank property, which producers write for an empty list or an unset field. */
-function addProperty({ properties }: Component, property: Property): void {
-  if (property.value === '' && !property.parameters.cn) return;
-  const sameNameProperties = properties[property.name];
-  if (sameNameProperties) sameNameProperties.push(property);
-  else properties[property.name] = [property];
+export function unescapeText(value: string): string {
+  if (!value.includes('\\')) return value;
+  const [, , , text] = ICAL.parse.property(`SUMMARY:${value}`) as [...LineHead, string, string];
+  return text;
+}
+
+/** Creates the function that adds the property lines of one feed to their components. */
+function createPropertyAppender(): (component: Component, headText: string, value: string) => void {
+  const headsByText = new Map<string, LineHead>();
+  let propertyCount = 0;
+  let listedDateCount = 0;
+
+  return ({ properties }, headText, value) => {
+    // Producers write a blank property for an empty list or an unset field.
+    if (value === '') return;
+    const [name, parameters] = getOrCompute(headsByText, headText, parseLineHead);
+    if (name === 'rdate' || name === 'exdate') {
+      listedDateCount += value.split(',').length;
+      assertFeedLimit('listedDates', listedDateCount);
+    }
+    propertyCount += 1;
+    assertFeedLimit('properties', propertyCount);
+
+    const sameNameProperties = properties[name];
+    if (sameNameProperties) sameNameProperties.push({ parameters, value });
+    else properties[name] = [{ parameters, value }];
+  };
 }
 
 function parseComponents(text: string): Component[] {
+  const appendProperty = createPropertyAppender();
   const root: Component = { name: '', properties: {}, children: [] };
   const ancestors: Component[] = [];
   let current = root;
   let componentCount = 0;
 
-  for (const [line, keyword, componentName = ''] of text.matchAll(RELEVANT_LINE)) {
-    if (keyword === undefined) {
-      addProperty(current, parseLine(line));
-    } else if (keyword.toUpperCase() === 'BEGIN') {
-      const child: Component = { name: componentName.toUpperCase(), properties: {}, children: [] };
+  for (const [, beginKeyword, name = '', headText, value = ''] of text.matchAll(RELEVANT_LINE)) {
+    if (headText) {
+      appendProperty(current, headText, value.trim());
+    } else if (beginKeyword) {
+      const child: Component = { name: name.toUpperCase(), properties: {}, children: [] };
       current.children.push(child);
       ancestors.push(current);
       current = child;
       componentCount += 1;
-      assertComponentLimits(componentCount, ancestors.length);
-    } else {
-      if (componentName.toUpperCase() !== current.name) {
-        throw new PortalError('feed_malformed', 'An END line does not match its BEGIN line.');
-      }
+      assertFeedLimit('components', componentCount);
+      assertFeedLimit('depth', ancestors.length);
+    } else if (name.toUpperCase() === current.name) {
       current = ancestors.pop() ?? root;
+    } else {
+      throw new PortalError('feed_malformed', 'An END line does not match its BEGIN line.');
     }
   }
 
@@ -106,17 +128,9 @@ function parseComponents(text: string): Component[] {
   return root.children;
 }
 
-function assertComponentLimits(componentCount: number, depth: number): void {
-  if (componentCount > MAX_COMPONENTS) {
-    throw new PortalError('too_many_classes', `The feed exceeds ${MAX_COMPONENTS} components.`);
-  }
-  if (depth > MAX_COMPONENT_DEPTH) {
-    throw new PortalError('feed_malformed', `Nesting exceeds ${MAX_COMPONENT_DEPTH} levels.`);
-  }
-}
-
 /** Returns the components of every VCALENDAR in `body`. Throws unless each one is complete. */
 export function parseCalendar(body: Buffer): Component[] {
+  // `trim` also removes a byte order mark.
   const text = decodeLines(body).trim();
   if (text === '') throw new PortalError('feed_not_calendar', 'The feed is empty.');
   if (!/^BEGIN:\s*VCALENDAR/i.test(text)) {

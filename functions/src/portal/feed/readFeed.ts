@@ -6,16 +6,16 @@ import type { Closure } from '../../../../src/types/campus';
 import type { DateRange, Instant } from '../../../../src/types/time';
 import type { DatedClass } from '../../../../src/types/timetable';
 import { PortalError } from '../portalError';
-import { MAX_CLASSES } from '../portalLimits';
+import { assertFeedLimit } from '../portalLimits';
 import { createFieldReader } from './classFields';
 import { isDayOrLonger, splitAtMidnight } from './daySegments';
-import { expandSeries, type Instance } from './expandSeries';
+import { expandSeries, type ExpansionOptions, type Instance } from './expandSeries';
 import { readEntry, type FeedEntry } from './feedEntry';
 import type { FieldPatterns } from './fieldPatterns';
 import { parseCalendar } from './parseCalendar';
 import { mergeRooms, type Listing } from './mergeRooms';
 import { createRuleExpander } from './recurrenceRule';
-import { groupSeries } from './series';
+import { groupSeries, type Series } from './series';
 import { createZoneResolver } from './timezones';
 
 export interface FeedOptions {
@@ -68,6 +68,24 @@ function toSkippedEntry({ fields, start }: FeedEntry, reason: SkipReason): Skipp
   return { reason, summary: fields.summary, start: start?.instant ?? null };
 }
 
+function listInstances(
+  seriesList: readonly Series[],
+  options: ExpansionOptions,
+): { instances: Instance[]; skipped: SkippedEntry[] } {
+  const instances: Instance[] = [];
+  const skipped: SkippedEntry[] = [];
+
+  for (const series of seriesList) {
+    for (const instance of expandSeries(series, options)) instances.push(instance);
+    for (const entry of series.superseded) skipped.push(toSkippedEntry(entry, 'superseded'));
+    for (const entry of series.masters.concat(series.overrides)) {
+      const reason = checkEntry(entry, options.timezone);
+      if (reason) skipped.push(toSkippedEntry(entry, reason));
+    }
+  }
+  return { instances, skipped };
+}
+
 /** Converts instances to campus dates, and applies the date range and the closures. */
 function placeInstances(
   instances: readonly Instance[],
@@ -114,24 +132,15 @@ export function readFeed(body: Buffer, options: FeedOptions): FeedReport {
     throw new PortalError('feed_malformed', 'No VEVENT has a valid DTSTART and DTEND.');
   }
 
-  const seriesList = groupSeries(entries, readFields);
-  const skippedEntries = seriesList.flatMap(({ masters, overrides, superseded }) => [
-    ...superseded.map((entry) => toSkippedEntry(entry, 'superseded')),
-    ...[...masters, ...overrides].flatMap((entry) => {
-      const reason = checkEntry(entry, timezone);
-      return reason ? toSkippedEntry(entry, reason) : [];
-    }),
-  ]);
-
-  const isClass = (entry: FeedEntry): boolean => checkEntry(entry, timezone) === null;
-  const instances = seriesList.flatMap((series) =>
-    expandSeries(series, { timezone, expandRule, limit, isClass }),
-  );
+  const { instances, skipped: skippedEntries } = listInstances(groupSeries(entries, readFields), {
+    timezone,
+    expandRule,
+    limit,
+    isClass: (entry) => checkEntry(entry, timezone) === null,
+  });
   const { listings, skipped: skippedInstances } = placeInstances(instances, options);
   const classes = mergeRooms(listings);
-  if (classes.length > MAX_CLASSES) {
-    throw new PortalError('too_many_classes', `The feed exceeds ${MAX_CLASSES} classes.`);
-  }
+  assertFeedLimit('classes', classes.length);
 
   return {
     classes,

@@ -2,7 +2,7 @@ import { minutesInDay, minutesInHour } from 'date-fns/constants';
 import ICAL from 'ical.js';
 import type { Instant } from '../../../../src/types/time';
 import { PortalError } from '../portalError';
-import { MAX_RECURRENCE_STEPS } from '../portalLimits';
+import { assertFeedLimit } from '../portalLimits';
 import { getValueZone, parseDateValue, type WallTime, type Zone } from './dateValue';
 
 // ical.js searches without bound for a date that passes a rule's filters, and compares a local
@@ -18,8 +18,10 @@ interface Frequency {
   filterParts: (keyof RuleParts)[];
   /** Above this INTERVAL, one ical.js step may be slow or never return. */
   maxInterval: number;
-  /** The cost of one candidate, in units of `MAX_RECURRENCE_STEPS`. */
+  /** The cost of one candidate, counted against the `recurrenceSteps` limit. */
   stepCost: number;
+  /** The cost of starting an iterator, which may first enumerate a whole month or year. */
+  setupCost: number;
 }
 
 const FREQUENCIES: Partial<Record<string, Frequency>> = {
@@ -27,11 +29,17 @@ const FREQUENCIES: Partial<Record<string, Frequency>> = {
     filterParts: ['BYMONTH', 'BYMONTHDAY', 'BYDAY', 'BYHOUR'],
     maxInterval: 1000,
     stepCost: 1,
+    setupCost: 0,
   },
-  DAILY: { filterParts: ['BYMONTH', 'BYMONTHDAY', 'BYDAY'], maxInterval: 366, stepCost: 1 },
-  WEEKLY: { filterParts: ['BYMONTH', 'BYMONTHDAY'], maxInterval: 53, stepCost: 1 },
-  MONTHLY: { filterParts: ['BYMONTH'], maxInterval: 12, stepCost: 20 },
-  YEARLY: { filterParts: [], maxInterval: 4, stepCost: 20 },
+  DAILY: {
+    filterParts: ['BYMONTH', 'BYMONTHDAY', 'BYDAY'],
+    maxInterval: 366,
+    stepCost: 1,
+    setupCost: 0,
+  },
+  WEEKLY: { filterParts: ['BYMONTH', 'BYMONTHDAY'], maxInterval: 53, stepCost: 1, setupCost: 0 },
+  MONTHLY: { filterParts: ['BYMONTH'], maxInterval: 12, stepCost: 20, setupCost: 30 },
+  YEARLY: { filterParts: [], maxInterval: 4, stepCost: 20, setupCost: 1000 },
 };
 
 /** How far past the requested dates to search for a match. It always includes a 29 February. */
@@ -102,6 +110,20 @@ function passesFilters(time: Time, { BYMONTH, BYMONTHDAY, BYDAY, BYHOUR }: RuleP
   return !BYDAY || BYDAY.some((day) => day.endsWith(weekday));
 }
 
+/** ical.js does not apply BYSETPOS to its first candidate, so such a rule starts one period early. */
+function getIteratorStart({ freq, interval, parts }: Recur, startTime: Time): Time {
+  if (freq !== 'MONTHLY' || !parts.BYSETPOS || !parts.BYDAY) return startTime;
+  const { year, month, hour, minute } = startTime;
+  const earlierMonth = new Date(Date.UTC(year, month - 1 - interval));
+  return ICAL.Time.fromData({
+    year: earlierMonth.getUTCFullYear(),
+    month: earlierMonth.getUTCMonth() + 1,
+    day: 1,
+    hour,
+    minute,
+  });
+}
+
 function* iterateCandidates(
   rule: Recur,
   { filterParts }: Frequency,
@@ -119,15 +141,17 @@ function* iterateCandidates(
   candidateRule.parts.BYMINUTE?.sort((left, right) => left - right);
   for (const part of filterParts) delete candidateRule.parts[part];
 
-  const iterator = candidateRule.iterator(startTime);
-  for (let time = iterator.next(); time; time = iterator.next()) yield time;
+  const iterator = candidateRule.iterator(getIteratorStart(rule, startTime));
+  for (let time = iterator.next(); time; time = iterator.next()) {
+    if (time.compare(startTime) >= 0) yield time;
+  }
 }
 
 function toWallTime(time: Time): WallTime {
   return { date: time.toString().slice(0, 10), minute: time.hour * minutesInHour + time.minute };
 }
 
-/** Creates the expander for one feed. All its calls share `MAX_RECURRENCE_STEPS`. */
+/** Creates the expander for one feed. All its calls share the `recurrenceSteps` limit. */
 export function createRuleExpander(): RuleExpander {
   let stepCount = 0;
 
@@ -135,13 +159,11 @@ export function createRuleExpander(): RuleExpander {
     const { rule, until } = parseRule(ruleText, context.localZone);
     const frequency = getFrequency(rule);
     const occurrences: Instant[] = [];
+    stepCount += frequency.setupCost;
 
     for (const time of iterateCandidates(rule, frequency, context)) {
       stepCount += frequency.stepCost;
-      if (stepCount > MAX_RECURRENCE_STEPS) {
-        const message = `The recurrence rules exceed ${MAX_RECURRENCE_STEPS} steps.`;
-        throw new PortalError('too_many_classes', message);
-      }
+      assertFeedLimit('recurrenceSteps', stepCount);
       if (!passesFilters(time, rule.parts)) continue;
 
       const occurrence = context.zone(toWallTime(time));

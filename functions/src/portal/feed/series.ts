@@ -25,7 +25,11 @@ function inheritFromMaster(
   return { ...override, duration, fields: readFields({ ...event, properties }) };
 }
 
-function buildSeries(entries: readonly FeedEntry[], readFields: FieldReader): Series {
+function buildSeries(entries: FeedEntry[], readFields: FieldReader): Series {
+  if (entries.length === 1 && !entries[0]?.recurrenceId) {
+    return { masters: entries, overrides: [], superseded: [] };
+  }
+
   const series: Series = { masters: [], overrides: [], superseded: [] };
   for (const revisions of groupBy(entries, (entry) => entry.recurrenceId?.instant).values()) {
     const maxSequence = revisions.reduce((max, { sequence }) => Math.max(max, sequence), -Infinity);

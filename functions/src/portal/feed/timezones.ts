@@ -1,10 +1,11 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { findIana } from 'windows-iana';
 import { isTimezone, toInstant } from '../../../../src/domain/campusTime';
 import type { Instant } from '../../../../src/types/time';
-import { PortalError } from '../portalError';
-import { MAX_TIMEZONES } from '../portalLimits';
+import { getOrCompute } from '../getOrCompute';
+import { assertFeedLimit } from '../portalLimits';
 import { createFixedZone, parseDateValue, parseUtcOffset, type Zone } from './dateValue';
-import { getValue, listProperties, type Component } from './parseCalendar';
+import { getValue, listProperties, unescapeText, type Component } from './parseCalendar';
 import type { RuleExpander } from './recurrenceRule';
 
 export interface ZoneResolver {
@@ -24,7 +25,8 @@ interface ZoneResolverOptions {
 }
 
 interface Transition {
-  instant: Instant;
+  /** The first wall-clock time to which `zoneAfter` applies, as a `toWallTimestamp` value. */
+  wallTimestamp: number;
   zoneBefore: Zone;
   zoneAfter: Zone;
 }
@@ -34,6 +36,9 @@ const DEFAULT_TERRITORY = '001';
 
 /** Intl accepts these, but reads BST as Bangladesh, and EST as having no daylight saving. */
 const AMBIGUOUS_ABBREVIATION = /^(?!GMT|[CEW]ET)[A-Z]{2,3}T$/i;
+
+/** Maps wall-clock times to numbers that sort in the same order. */
+const toWallTimestamp = createFixedZone(0);
 
 function createIanaZone(timezone: string): Zone {
   return ({ date, minute }) => toInstant(date, minute, timezone);
@@ -78,26 +83,30 @@ function listTransitions(observance: Component, options: ZoneResolverOptions): T
     .flatMap(({ value }) => value.split(','))
     .flatMap((text) => parseDateValue(text) ?? []);
   const instants = [...ruleInstants, ...[start, ...listedDates].map(zoneBefore)];
-  return instants.map((instant) => ({ instant, zoneBefore, zoneAfter }));
+  // A skipped or repeated time uses the offset from before the transition (RFC 5545).
+  const wallOffset = Math.max(offsetBefore, offsetAfter) * millisecondsInMinute;
+  return instants.map((instant) => ({
+    wallTimestamp: instant + wallOffset,
+    zoneBefore,
+    zoneAfter,
+  }));
 }
 
 /** Builds a zone from its VTIMEZONE. `ICAL.Timezone` would expand the rules without a limit. */
 function findDefinedZone(tzid: string, options: ZoneResolverOptions): Zone | null {
   const definition = options.definitions.find(
-    (component) => getValue(component, 'tzid').toLowerCase() === tzid.toLowerCase(),
+    (component) => unescapeText(getValue(component, 'tzid')).toLowerCase() === tzid.toLowerCase(),
   );
   const transitions = (definition?.children ?? [])
     .flatMap((observance) => listTransitions(observance, options))
-    .sort((left, right) => left.instant - right.instant);
+    .sort((left, right) => left.wallTimestamp - right.wallTimestamp);
   const [firstTransition] = transitions;
   if (!firstTransition) return null;
+  assertFeedLimit('zoneTransitions', transitions.length);
 
   return (wallTime) => {
-    // A skipped or repeated time uses the offset from before the transition (RFC 5545).
-    const transition = transitions.findLast(
-      ({ instant, zoneBefore, zoneAfter }) =>
-        instant <= zoneBefore(wallTime) && instant <= zoneAfter(wallTime),
-    );
+    const timestamp = toWallTimestamp(wallTime);
+    const transition = transitions.findLast(({ wallTimestamp }) => wallTimestamp <= timestamp);
     return (transition?.zoneAfter ?? firstTransition.zoneBefore)(wallTime);
   };
 }
@@ -114,11 +123,9 @@ export function createZoneResolver(options: ZoneResolverOptions): ZoneResolver {
   return {
     campusZone,
     resolveZone(tzid) {
-      if (!zonesByTzid.has(tzid)) zonesByTzid.set(tzid, findZone(tzid.trim()));
-      if (zonesByTzid.size > MAX_TIMEZONES) {
-        throw new PortalError('feed_malformed', `The feed exceeds ${MAX_TIMEZONES} time zones.`);
-      }
-      return zonesByTzid.get(tzid) ?? campusZone;
+      const zone = getOrCompute(zonesByTzid, tzid.trim(), findZone);
+      assertFeedLimit('zones', zonesByTzid.size);
+      return zone ?? campusZone;
     },
     listUnknownTzids: () => [...zonesByTzid.keys()].filter((tzid) => !zonesByTzid.get(tzid)),
   };
