@@ -5,7 +5,7 @@ import { assertFeedLimit, MAX_REDIRECTS, REQUEST_TIMEOUT_MS } from './portalLimi
 
 type CausesByStatus = Partial<Record<number, SyncFailureCause>>;
 
-export interface DownloadRequest {
+interface DownloadRequest {
   url: URL;
   accept: string;
   /** Sent to the origin of `url` only. */

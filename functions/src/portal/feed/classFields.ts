@@ -74,7 +74,7 @@ function getMatchValue(match: RegExpMatchArray): string {
   return parts.join(' ').replace(/ {2,}/g, ' ').trim();
 }
 
-/** Yields the values of each pattern and source that has any. A placeholder such as "-" is none. */
+/** Yields the matched values for each pattern and source, omitting placeholders such as "-". */
 function* iterateValues(patterns: readonly Pattern[], text: EntryText): Generator<string[], void> {
   for (const { sources, regex } of listApplicable(patterns, text)) {
     for (const source of sources) {

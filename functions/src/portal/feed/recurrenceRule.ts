@@ -110,7 +110,7 @@ function passesFilters(time: Time, { BYMONTH, BYMONTHDAY, BYDAY, BYHOUR }: RuleP
   return !BYDAY || BYDAY.some((day) => day.endsWith(weekday));
 }
 
-/** ical.js does not apply BYSETPOS to its first candidate, so such a rule starts one period early. */
+/** ical.js does not apply BYSETPOS to its first candidate, so such a rule starts a period early. */
 function getIteratorStart({ freq, interval, parts }: Recur, startTime: Time): Time {
   if (freq !== 'MONTHLY' || !parts.BYSETPOS || !parts.BYDAY) return startTime;
   const { year, month, hour, minute } = startTime;
