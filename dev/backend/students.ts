@@ -15,7 +15,7 @@ import { adminFirestore } from './admin';
 
 // Builds students and friendships through the real callables, for the demo, tests and benchmarks.
 
-export interface StudentLogin {
+interface StudentLogin {
   studentId: string;
   name: string;
 }
@@ -29,7 +29,7 @@ export async function signInStudent({ studentId, name }: StudentLogin): Promise<
 }
 
 /** Links the student's ID. The stand-in portal must already have their feed. */
-export async function verifyStudent(student: Student, campus = DEV_CAMPUS): Promise<void> {
+async function verifyStudent(student: Student, campus = DEV_CAMPUS): Promise<void> {
   const { name: displayName, studentId } = student;
   const feedLink =
     campus.feedLinkInstructions === null ? undefined : await portalClient.issueFeedLink(studentId);
