@@ -84,6 +84,18 @@ module.exports = defineConfig([
     rules: { 'no-restricted-globals': ['error', '__DEV__'] },
   },
   {
+    files: ['src/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'MemberExpression[property.name=/^(toSorted|groupBy)$/]',
+          message: 'Hermes does not implement this method, although Chromium does.',
+        },
+      ],
+    },
+  },
+  {
     files: ['src/domain/**'],
     rules: {
       'no-restricted-imports': ['error', { patterns: [persistenceImports, frameworkImports] }],

@@ -28,7 +28,10 @@ module.exports = {
   testTimeout: 60_000,
   projects: [
     defineProject('unit', { setupFiles: ['<rootDir>/test/unit/setup.ts'] }),
-    defineProject('screens', { preset: 'jest-expo' }),
+    defineProject('screens', {
+      preset: 'jest-expo',
+      setupFiles: ['<rootDir>/test/screens/setup.ts'],
+    }),
     defineProject('rules'),
     defineProject('functions'),
     defineProject('native'),

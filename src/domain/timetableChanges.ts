@@ -22,20 +22,20 @@ function formatClassTime(datedClass: DatedClass): string {
 /** Describes a change without the class's title: "Tue 12 Jan 09:00–10:00 · Room B2 → C1". */
 export function describeChange({ type, current, previous }: TimetableChange): string {
   const before = previous ?? current;
-  const roomChange =
-    before.room !== current.room &&
-    `Room ${before.room || 'not set'} → ${current.room || 'not set'}`;
   switch (type) {
     case 'added':
       return joinDetails(`Added on ${formatClassTime(current)}`, current.room);
     case 'cancelled':
       return `Cancelled on ${formatClassTime(current)}`;
     case 'room':
-      return joinDetails(formatClassTime(current), roomChange);
+      return joinDetails(
+        formatClassTime(current),
+        `Room ${before.room || 'not set'} → ${current.room || 'not set'}`,
+      );
     case 'time': {
       const newTime =
         before.date === current.date ? formatInterval(current) : formatClassTime(current);
-      return joinDetails(`Moved from ${formatClassTime(before)} to ${newTime}`, roomChange);
+      return `Moved from ${formatClassTime(before)} to ${newTime}`;
     }
   }
 }

@@ -33,7 +33,7 @@ export function MainTabs(): ReactNode {
     headerShown: false,
     tabBarAccessibilityLabel: name,
     tabBarInactiveTintColor: palette.tones.neutral.color,
-    tabBarLabelStyle: TEXT_STYLES.captionStrong,
+    tabBarLabelStyle: { ...TEXT_STYLES.captionStrong, fontFamily: 'System' },
     tabBarAllowFontScaling: false,
     tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
     tabBarIcon: ({ focused, color }) => (

@@ -58,6 +58,7 @@ export function startHeartbeat(
 
   return combineSubscriptions([
     watchForeground(checkServer),
+    context.clock.onAdjust?.(checkServer),
     store.subscribe(({ connection }) => connection === 'offline', checkServer),
     cancelCheck,
   ]);

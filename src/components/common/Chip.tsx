@@ -50,7 +50,7 @@ export function RadioChips<Value extends string | number>(
 ): ReactNode {
   const { label, options, value, getLabel, onChange } = props;
   return (
-    <Row wrap role="radiogroup" aria-label={label}>
+    <Row wrap gap="xs" role="radiogroup" aria-label={label}>
       {options.map((option) => (
         <Chip
           key={option}
@@ -74,5 +74,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADIUS.button,
   },
-  radio: { flexGrow: 1, paddingHorizontal: SPACING.sm },
+  radio: { flexGrow: 1, paddingHorizontal: SPACING.xs },
 });

@@ -28,6 +28,6 @@ export function Typography(props: Props): ReactNode {
 
 const styles = StyleSheet.create({
   ...TEXT_STYLES,
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, minWidth: 0 },
   centered: { textAlign: 'center' },
 });

@@ -19,6 +19,12 @@ import { Touchable } from '../common/Touchable';
 import { Typography } from '../common/Typography';
 import { Countdown } from './Countdown';
 
+/** Returns "CS201 · Lecture", without any part that the title already contains. */
+function describeCourse({ courseCode, kind, title }: Occurrence): string {
+  const parts = [courseCode, kind === 'other' ? '' : CLASS_KIND_LABELS[kind]];
+  return joinDetails(...parts.filter((part) => !title.includes(part)));
+}
+
 function Detail({ icon, text }: { icon: IconName; text: string | null }): ReactNode {
   if (!text) return null;
   return (
@@ -35,7 +41,7 @@ interface Props {
 }
 
 export function OccurrenceCard({ occurrence, hasClash }: Props): ReactNode {
-  const { externalId, date, courseCode, title, kind, room, lecturer } = occurrence;
+  const { externalId, date, courseCode, title, room, lecturer } = occurrence;
   const navigation = useStackNavigation();
   const palette = usePalette();
   const progress = useClassProgress(occurrence);
@@ -61,10 +67,7 @@ export function OccurrenceCard({ occurrence, hasClash }: Props): ReactNode {
         <Row wrap style={styles.details}>
           <Detail icon="location-outline" text={room} />
           <Detail icon="person-outline" text={lecturer} />
-          <Detail
-            icon="book-outline"
-            text={joinDetails(courseCode, kind !== 'other' && CLASS_KIND_LABELS[kind])}
-          />
+          <Detail icon="book-outline" text={describeCourse(occurrence)} />
         </Row>
       </Card>
     </Touchable>

@@ -32,7 +32,7 @@ export default function SignInScreen({ navigation }: StackScreenProps<'SignIn'>)
           <ListRow
             icon="calendar-outline"
             title="Your timetable, synced"
-            subtitle="Straight from the portal, and there offline."
+            subtitle="Straight from the portal. Works offline."
           />
           <ListRow
             icon="cafe-outline"
@@ -63,6 +63,6 @@ export default function SignInScreen({ navigation }: StackScreenProps<'SignIn'>)
 }
 
 const styles = StyleSheet.create({
-  hero: { alignItems: 'center', paddingTop: SPACING.xxxl, paddingBottom: SPACING.xl },
+  hero: { alignItems: 'center', paddingTop: SPACING.xxl, paddingBottom: SPACING.lg },
   mark: { width: 72, height: 72, marginBottom: SPACING.sm, borderRadius: RADIUS.card },
 });

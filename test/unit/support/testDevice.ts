@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createServices } from '../../../src/services/services';
 import { CAMPUS, getInstant } from './builders';
+import { createFakeAlerts } from './fakeAlerts';
 import { createFakeServer } from './fakeServer';
 
 const mockNetwork = { isConnected: true, listeners: new Set<(isConnected: boolean) => void>() };
@@ -38,25 +39,6 @@ export async function runToCompletion(promise) {
 
 export async function readStorage() {
   return Object.fromEntries(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
-}
-
-function createFakeAlerts() {
-  const alerts = {
-    permission: 'granted',
-    /** A list, so that scheduling one alert twice would show as a duplicate. */
-    scheduled: [],
-    presented: [],
-    getPermission: async () => alerts.permission,
-    requestPermission: async () => alerts.permission,
-    present: async (alert) => void alerts.presented.push(alert),
-    schedule: async (alert) => void alerts.scheduled.push(alert),
-    listScheduledIds: async () => alerts.scheduled.map(({ id }) => id),
-    cancel: async (alertId) =>
-      void (alerts.scheduled = alerts.scheduled.filter(({ id }) => id !== alertId)),
-    dismissAll: async () => void (alerts.presented = []),
-    onOpen: () => () => {},
-  };
-  return alerts;
 }
 
 /** Creates a phone with empty storage at Tuesday 09:30, and a server with the account "ada". */
