@@ -2,7 +2,10 @@ import type {
   CollectionReference,
   DocumentData,
   Firestore,
+  Query,
+  QueryDocumentSnapshot,
   Timestamp,
+  Transaction,
 } from 'firebase-admin/firestore';
 import { COLLECTIONS } from '../../src/constants/collections';
 import type { BlockEntry, Friendship, GroupsDocument, PinsDocument } from '../../src/types/friends';
@@ -86,4 +89,20 @@ export function openDatabase(firestore: Firestore): Database {
     emptyFeeds: getCollection('emptyFeeds'),
     pushReceipts: getCollection('pushReceipts'),
   };
+}
+
+/**
+ * Locks the documents that match `query`, but not the queried range, which other students' writes
+ * share. A document may change before it is locked, so recheck the fields that matter.
+ */
+export async function lockMatches<Document extends DocumentData>(
+  transaction: Transaction,
+  query: Query<Document, Document>,
+): Promise<QueryDocumentSnapshot<Document, Document>[]> {
+  const { docs } = await query.get();
+  if (docs.length === 0) return [];
+  const snapshots = await transaction.getAll(...docs.map(({ ref }) => ref));
+  return snapshots.filter(
+    (snapshot): snapshot is QueryDocumentSnapshot<Document, Document> => snapshot.exists,
+  );
 }

@@ -1,5 +1,6 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import { runScheduledSync } from '../../functions/src/timetable/scheduledSync';
+import { countOperations } from './support/countOperations';
 import { START_DATE, startInProcessServer, type InProcessServer } from './support/servers';
 import { createStudent, type Student } from './support/students';
 import { EXAM, interleaveWithNextFetch, LECTURE, syncAfterDelay } from './support/timetables';
@@ -57,4 +58,15 @@ test('simultaneous manual and scheduled commits leave one whole timetable', asyn
     ['A', 'A'],
     ['B', 'B'],
   ]).toContainEqual(await readRooms());
+});
+
+test("different students' simultaneous syncs do not conflict", async () => {
+  const students = await Promise.all(
+    Array.from({ length: 10 }, () => createStudent(server, { classes: [LECTURE] })),
+  );
+  const { writeCount } = await countOperations(() =>
+    Promise.all(students.map(({ uid }) => runScheduledSync(server.context, uid))),
+  );
+  // Each sync makes 4 writes, and a transaction that conflicts repeats its own.
+  expect(writeCount).toBe(40);
 });

@@ -3,7 +3,7 @@ import type { CallableInput } from '../../../src/types/callables';
 import type { Friendship, FriendshipTarget } from '../../../src/types/friends';
 import { readVerifiedProfile, type Caller } from '../account/caller';
 import type { ServerContext } from '../context';
-import type { Database } from '../database';
+import { lockMatches, type Database } from '../database';
 import { updateCallerMarker, updateFriendship, type Pair } from './pair';
 import { endFriendship, recordRemoval } from './removal';
 import { closeFriendship, declineRequest, findIncomingRequest } from './transitions';
@@ -46,8 +46,8 @@ export async function unblockStudent(
   const query = database.markers.where('ownerId', '==', uid).where('block.id', '==', blockId);
   await database.firestore.runTransaction(async (transaction) => {
     await readVerifiedProfile(database, uid, transaction);
-    const [marker] = (await transaction.get(query)).docs;
-    if (!marker) return;
+    const [marker] = await lockMatches(transaction, query);
+    if (marker?.data().block?.id !== blockId) return;
     transaction.update(marker.ref, { block: FieldValue.delete() });
     transaction.delete(database.blocks.doc(blockId));
   });
@@ -56,10 +56,11 @@ export async function unblockStudent(
 
 /** Erases a deleted account's uid and name from the blocks against it, which stay in force. */
 export async function anonymizeBlocks(database: Database, uid: string): Promise<void> {
+  const query = database.markers.where('block.profileId', '==', uid);
   await database.firestore.runTransaction(async (transaction) => {
-    const markers = await transaction.get(database.markers.where('block.profileId', '==', uid));
-    if (markers.empty) return;
-    const blockIds = markers.docs.flatMap((marker) => marker.data().block?.id ?? []);
+    const markers = (await lockMatches(transaction, query)).filter((marker) => marker.data().block);
+    if (markers.length === 0) return;
+    const blockIds = markers.flatMap((marker) => marker.data().block?.id ?? []);
     const entries = await transaction.getAll(...blockIds.map((id) => database.blocks.doc(id)));
 
     markers.forEach(({ ref }) => transaction.update(ref, { 'block.profileId': null }));

@@ -1,4 +1,4 @@
-import type { Database } from '../database';
+import { lockMatches, type Database } from '../database';
 
 /**
  * Copies a student's name to the friendships that show it. Ended friendships keep the old name.
@@ -9,7 +9,7 @@ export async function copyDisplayName(database: Database, uid: string): Promise<
   await database.firestore.runTransaction(async (transaction) => {
     const profile = (await transaction.get(database.profiles.doc(uid))).data();
     if (!profile) return;
-    for (const snapshot of (await transaction.get(query)).docs) {
+    for (const snapshot of await lockMatches(transaction, query)) {
       const { state, requesterId } = snapshot.data();
       const isRequester = requesterId === uid;
       if (state === 'accepted' || (state === 'pending' && isRequester)) {

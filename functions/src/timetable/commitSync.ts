@@ -83,7 +83,7 @@ async function writeTimetable(commit: SyncCommit, fetched: Session[]): Promise<S
     return writeSuccess(commit, fetched.length, version, changes);
   }
 
-  const stored = await readSessions(database, transaction, profile.id);
+  const stored = await readSessions(database, profile.id);
   const hasClassesAhead = stored.some(
     ({ validTo, end }) => !hasEnded({ date: validTo, end }, campusTime),
   );

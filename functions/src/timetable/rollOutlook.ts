@@ -25,7 +25,7 @@ export async function rollOutlook(
     const sessions =
       fetchedSessions && computeTimetableVersion(fetchedSessions) === profile.timetableVersion
         ? fetchedSessions
-        : await readSessions(database, transaction, uid);
+        : await readSessions(database, uid);
     transaction.update(presenceReference, 'outlook', buildOutlook(sessions, today));
   });
 }

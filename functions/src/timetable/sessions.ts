@@ -42,12 +42,12 @@ export async function fetchSessions(
   return sessions;
 }
 
-export async function readSessions(
-  database: Database,
-  transaction: Transaction,
-  uid: string,
-): Promise<SessionDocument[]> {
-  const { docs } = await transaction.get(database.sessions.where('ownerId', '==', uid));
+/**
+ * Call it while a transaction holds the profile. Every sync writes the profile, so that lock keeps
+ * the sessions stable, and a transactional query's range lock would delay other students' syncs.
+ */
+export async function readSessions(database: Database, uid: string): Promise<SessionDocument[]> {
+  const { docs } = await database.sessions.where('ownerId', '==', uid).get();
   return docs.map((snapshot) => snapshot.data());
 }
 
