@@ -1,5 +1,5 @@
 import path from 'node:path';
-import type { Page, Route } from '@playwright/test';
+import { expect, type Page, type Route } from '@playwright/test';
 import { EXPORTED_APP_URL, HOST } from '../../../dev/addresses';
 import { EXPORTED_APP_DIRECTORY } from '../../../dev/paths';
 
@@ -14,6 +14,18 @@ function serveAppFile(route: Route) {
   const { pathname } = new URL(route.request().url());
   const fileName = pathname === '/' ? 'index.html' : decodeURIComponent(pathname);
   return route.fulfill({ path: path.join(EXPORTED_APP_DIRECTORY, fileName) });
+}
+
+/** Returns a function that counts the app files that `page` is still downloading. */
+function trackAppDownloads(page: Page) {
+  const requests = new Set();
+  page.on('request', (request) => {
+    if (request.isNavigationRequest()) requests.clear();
+    if (request.url().startsWith(EXPORTED_APP_URL)) requests.add(request);
+  });
+  page.on('requestfinished', (request) => requests.delete(request));
+  page.on('requestfailed', (request) => requests.delete(request));
+  return () => requests.size;
 }
 
 /** Runs in the page. A route cannot affect a response that is already streaming. */
@@ -34,6 +46,7 @@ function installStreamAbort() {
 export async function createNetworkControl(page: Page) {
   const context = page.context();
   const heldRoutes: Route[] = [];
+  const countAppDownloads = trackAppDownloads(page);
   let wasInterrupted = false;
 
   await page.addInitScript(installStreamAbort);
@@ -46,6 +59,8 @@ export async function createNetworkControl(page: Page) {
     async goOffline() {
       wasInterrupted = true;
       await context.route(APP_FILE_URLS, serveAppFile);
+      // A download that started before the route was added would fail once offline.
+      await expect.poll(countAppDownloads, 'app files in flight').toBe(0);
       await context.setOffline(true);
       await abortOpenStreams();
     },
