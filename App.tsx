@@ -52,7 +52,7 @@ function HydratedApp(): ReactNode {
 
 export function App({ services }: { services: Services }): ReactNode {
   const isHydrated = useStore(services.store, (state) => state.isHydrated);
-  useEffect(() => void services.hydrate(), [services]);
+  useEffect(() => void services.hydrateStore(), [services]);
 
   return (
     <ServicesContext value={services}>

@@ -3,8 +3,9 @@ import type { FriendPresence, StatusOverride } from '../types/presence';
 import type { CampusDate, Instant, Interval, MinuteOfDay } from '../types/time';
 import type { FreeGap } from '../types/timetable';
 import { toCampusTime } from './campusTime';
-import { findOverlaps, getDayOutline, isVisible } from './freeTogether';
+import { findOverlaps, getDayOutline } from './freeTogether';
 import { getBounds, mergeIntervals, subtractIntervals } from './intervals';
+import { isVisible } from './status';
 
 export interface Person {
   id: string;

@@ -1,10 +1,11 @@
 import { MIN_OVERLAP_MINUTES } from '../constants/limits';
-import type { Availability, FriendPresence } from '../types/presence';
+import type { FriendPresence } from '../types/presence';
 import type { CampusDate, Interval } from '../types/time';
 import type { FreeGap } from '../types/timetable';
 import { findGaps } from './gaps';
 import { getDuration, intersectIntervals, subtractIntervals } from './intervals';
 import { getClassIntervals } from './outlook';
+import { isVisible } from './status';
 
 /** One student's day, as a friend can see it. */
 export interface DayOutline {
@@ -17,10 +18,6 @@ export interface FreeTogether {
   sharedGaps: Interval[];
   /** The other times within opening hours when neither has a class. */
   otherTimes: Interval[];
-}
-
-export function isVisible(presence: FriendPresence | undefined): presence is Availability {
-  return presence !== undefined && presence !== 'hidden';
 }
 
 /** Returns null when the student is hidden or their outlook does not cover `date`. */

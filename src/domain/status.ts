@@ -18,6 +18,10 @@ import { getClassIntervals } from './outlook';
 
 type BaseStatus = Omit<Status, 'nextKind' | 'freeAt'>;
 
+export function isVisible(presence: FriendPresence | undefined): presence is Availability {
+  return presence !== undefined && presence !== 'hidden';
+}
+
 function createAutoStatus(kind: StatusKind, until: Instant | null): BaseStatus {
   return { kind, until, source: 'auto', isFreeNow: kind === 'free' };
 }

@@ -10,6 +10,7 @@ import type {
   WidgetKind,
 } from '../types/widget';
 import { toInstant } from './campusTime';
+import { joinClauses, joinDetails } from './formatText';
 import { formatInstant, formatMinuteOfDay } from './formatTime';
 import { buildLink } from './links';
 import { findNowAndNext } from './nowAndNext';
@@ -23,10 +24,6 @@ const MESSAGES = {
   notSynced: 'Sync your timetable in the app',
   expired: 'Open Quadtime to refresh',
 };
-
-function joinText(parts: readonly (string | null)[], separator: string): string {
-  return parts.filter(Boolean).join(separator);
-}
 
 function createContent(kind: WidgetKind, body: WidgetBody, caption = ''): WidgetContent {
   const { title, link } = WIDGET_DEFINITIONS[kind];
@@ -45,14 +42,14 @@ function buildFriendRow(friend: PinnedFriend, now: Instant, timezone: string): W
   const { kind, label, untilText, freeAtText } = describeStatus(status, now, timezone);
   const { nextKind } = status;
   const nextText = nextKind && nextKind !== kind ? `then ${STATUS_LABELS[nextKind]}` : freeAtText;
-  const untilAndNextText = joinText([untilText, nextText], ', ');
+  const untilAndNextText = joinClauses(untilText, nextText);
   return {
     name: friend.name,
     kind,
     label,
     untilText: untilText ?? '',
     untilAndNextText,
-    accessibilityLabel: joinText([friend.name, label, untilAndNextText], ', '),
+    accessibilityLabel: joinClauses(friend.name, label, untilAndNextText),
     link: buildLink({ type: 'friend', friendId: friend.friendId }),
   };
 }
@@ -80,8 +77,8 @@ interface ClassRowParts extends Pick<WidgetClassRow, 'kind' | 'title' | 'detailT
 function createClassRow({ label, timeText, ...row }: ClassRowParts): WidgetClassRow {
   return {
     ...row,
-    heading: joinText([label, timeText], ' · '),
-    accessibilityLabel: joinText([label, row.title, timeText, row.detailText], ', '),
+    heading: joinDetails(label, timeText),
+    accessibilityLabel: joinClauses(label, row.title, timeText, row.detailText),
   };
 }
 
@@ -97,7 +94,7 @@ function buildCurrentRow([current, ...clashes]: readonly Occurrence[]): WidgetCl
     label: 'Now',
     timeText: `until ${formatMinuteOfDay(current.end)}`,
     title: current.title,
-    detailText: joinText([current.room, clashText], ' · '),
+    detailText: joinDetails(current.room, clashText),
   });
 }
 

@@ -14,7 +14,7 @@ import { listDates } from './calendar';
 import { floorToMinute, toCampusTime, toInstant, toInstantInterval } from './campusTime';
 import { containsTime } from './intervals';
 import { expandSessions } from './occurrences';
-import { listStatusBoundaries } from './status';
+import { isVisible, listStatusBoundaries } from './status';
 import { buildFriendsContent, buildMessageContent, buildNowAndNextContent } from './widgetContent';
 
 /** How long the widgets stay correct without the app running. */
@@ -56,7 +56,7 @@ function buildFriendsTimeline(
   }
   const friends = pinnedFriends.slice(0, WIDGET_FRIEND_COUNT);
   const boundaries = friends.flatMap(({ presence }) =>
-    presence && presence !== 'hidden' ? listStatusBoundaries(presence, period, timezone) : [],
+    isVisible(presence) ? listStatusBoundaries(presence, period, timezone) : [],
   );
   const entries = buildEntries(period, boundaries, timezone, (instant) =>
     buildFriendsContent(friends, instant, timezone),

@@ -72,3 +72,11 @@ function isSuperseded(earlier: Write, later: Write): boolean {
 export function appendWrite(queue: readonly Write[], write: Write): Write[] {
   return [...queue.filter((earlier) => !isSuperseded(earlier, write)), write];
 }
+
+/** Returns the oldest write, except that switching sharing off never waits behind another. */
+export function findNextWrite(queue: readonly Write[]): Write | undefined {
+  const sharingOffWrite = queue.find(
+    (write) => write.type === 'updateSettings' && write.changes.sharingOn === false,
+  );
+  return sharingOffWrite ?? queue[0];
+}

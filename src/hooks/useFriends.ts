@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { findGapCompanions, type GapCompanion } from '../domain/freeTime';
 import {
   selectFreeFriendIds,
@@ -55,7 +55,12 @@ export function useOwnAvailability(): Availability | undefined {
 
 export function useGapCompanions(gap: FreeGap): GapCompanion[] {
   const { timezone } = useServices().campus;
-  const people = useAppStore(selectPeople);
+  // False in the first render, so that 200 friends do not delay the timetable's first frame.
+  const isMounted = useDeferredValue(true, false);
+  const people = useAppStore((state) => (isMounted ? selectPeople(state) : null));
   const now = useNow();
-  return useMemo(() => findGapCompanions(gap, people, now, timezone), [gap, people, now, timezone]);
+  return useMemo(
+    () => findGapCompanions(gap, people ?? [], now, timezone),
+    [gap, people, now, timezone],
+  );
 }

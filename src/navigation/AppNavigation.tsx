@@ -35,6 +35,7 @@ export function AppNavigation(): ReactNode {
   const theme = useMemo(() => createNavigationTheme(palette), [palette]);
   const navigation = useNavigationContainerRef<StackRoutes>();
   const isAccountReady = useAccountPhase() === 'ready';
+  const uid = useAppStore(({ device }) => device.user?.uid);
   const pendingLink = useAppStore(({ device }) => device.pendingLink);
 
   // A link waits in the store, so it survives sign-in, onboarding and a restart.
@@ -46,7 +47,8 @@ export function AppNavigation(): ReactNode {
   }, [isAccountReady, pendingLink, links, navigation]);
 
   return (
-    <NavigationContainer ref={navigation} theme={theme}>
+    // The key gives each account a new navigation state.
+    <NavigationContainer key={uid} ref={navigation} theme={theme}>
       <AppStack />
     </NavigationContainer>
   );

@@ -1,15 +1,18 @@
 import { createLazyScreen } from './createLazyScreen';
+import type * as FormScreens from './formScreens';
+
+const loadForms = (): Promise<typeof FormScreens> => import('./formScreens');
 
 // Every screen except Today, so that none of them delays the first frame.
 export const LAZY_SCREENS = {
-  NameStep: createLazyScreen(() => import('../screens/auth/NameStepScreen')),
+  NameStep: createLazyScreen(async () => ({ default: (await loadForms()).NameStep })),
   NotificationsStep: createLazyScreen(() => import('../screens/auth/NotificationsStepScreen')),
   Restoring: createLazyScreen(() => import('../screens/auth/RestoringScreen')),
   SignIn: createLazyScreen(() => import('../screens/auth/SignInScreen')),
-  StudentIdStep: createLazyScreen(() => import('../screens/auth/StudentIdStepScreen')),
+  StudentIdStep: createLazyScreen(async () => ({ default: (await loadForms()).StudentIdStep })),
   SessionDetail: createLazyScreen(() => import('../screens/timetable/SessionDetailScreen')),
   Week: createLazyScreen(() => import('../screens/timetable/WeekScreen')),
-  AddById: createLazyScreen(() => import('../screens/friends/AddByIdScreen')),
+  AddById: createLazyScreen(async () => ({ default: (await loadForms()).AddById })),
   FriendDetail: createLazyScreen(() => import('../screens/friends/FriendDetailScreen')),
   Friends: createLazyScreen(() => import('../screens/friends/FriendsScreen')),
   MyQr: createLazyScreen(() => import('../screens/friends/MyQrScreen')),
@@ -18,11 +21,11 @@ export const LAZY_SCREENS = {
   Scan: createLazyScreen(() => import('../screens/friends/ScanScreen')),
   ChooseFriends: createLazyScreen(() => import('../screens/planner/ChooseFriendsScreen')),
   FindTime: createLazyScreen(() => import('../screens/planner/FindTimeScreen')),
-  GroupEditor: createLazyScreen(() => import('../screens/planner/GroupEditorScreen')),
+  GroupEditor: createLazyScreen(async () => ({ default: (await loadForms()).GroupEditor })),
   Blocked: createLazyScreen(() => import('../screens/settings/BlockedScreen')),
   DeleteAccount: createLazyScreen(() => import('../screens/settings/DeleteAccountScreen')),
-  EditName: createLazyScreen(() => import('../screens/settings/EditNameScreen')),
-  FeedLink: createLazyScreen(() => import('../screens/settings/FeedLinkScreen')),
+  EditName: createLazyScreen(async () => ({ default: (await loadForms()).EditName })),
+  FeedLink: createLazyScreen(async () => ({ default: (await loadForms()).FeedLink })),
   LunchAndGaps: createLazyScreen(() => import('../screens/settings/LunchAndGapsScreen')),
   MyStatus: createLazyScreen(() => import('../screens/settings/MyStatusScreen')),
   Privacy: createLazyScreen(() => import('../screens/settings/PrivacyScreen')),

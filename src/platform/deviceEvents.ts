@@ -23,3 +23,7 @@ export function watchLinks(listener: (url: string) => void): Unsubscribe {
   const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
   return () => subscription.remove();
 }
+
+export function isInForeground(): boolean {
+  return AppState.currentState === 'active';
+}

@@ -1,5 +1,5 @@
 import type { Auth } from 'firebase/auth';
-import type { Firestore } from 'firebase/firestore';
+import { disableNetwork, enableNetwork, type Firestore } from 'firebase/firestore';
 import { httpsCallable, type Functions } from 'firebase/functions';
 import type { CallableInput, CallableName, CallableOutput } from '../types/callables';
 import { createAuthRepository, type AuthRepository } from './authRepository';
@@ -22,6 +22,8 @@ export interface Backend extends AuthRepository, QueryRepository, MutationReposi
     name: Name,
     input: CallableInput<Name>,
   ) => Promise<CallableOutput<Name>>;
+  /** On a phone, Firestore cannot detect a returning network and would wait up to 90 s to retry. */
+  restartNetwork: () => Promise<void>;
 }
 
 export function createBackend({ auth, firestore, functions }: FirebaseConnection): Backend {
@@ -38,5 +40,7 @@ export function createBackend({ auth, firestore, functions }: FirebaseConnection
     ...createQueryRepository(firestore),
     ...createMutationRepository(firestore),
     callFunction,
+    restartNetwork: () =>
+      awaitReply(disableNetwork(firestore).then(() => enableNetwork(firestore))),
   };
 }

@@ -28,7 +28,8 @@ function toFailure(cause: unknown): Failure {
   const details = getFailureDetails(cause);
   if (details) return new Failure(details.reason, { retryAt: details.retryAt, cause });
   const defaultReason = cause.code.startsWith('auth/') ? 'sign_in_refused' : 'unreachable';
-  return new Failure(REASONS_BY_CODE[cause.code] ?? defaultReason, { detail: cause.code, cause });
+  const reason = REASONS_BY_CODE[cause.code.replace('functions/', '')] ?? defaultReason;
+  return new Failure(reason, { detail: cause.code, cause });
 }
 
 /** Rejects only with a Failure. The timeout is needed because offline writes never settle. */

@@ -1,13 +1,13 @@
 import {
   deleteDoc,
   doc,
-  getDocFromServer,
   runTransaction,
   setDoc,
   updateDoc,
   writeBatch,
   type DocumentReference,
   type Firestore,
+  type Transaction,
 } from 'firebase/firestore';
 import { COLLECTIONS } from '../constants/collections';
 import { getFailureReason } from '../domain/failure';
@@ -17,7 +17,9 @@ import type { PublishedStatus, StatusOverride } from '../types/presence';
 import type { DeviceToken, ProfileSettings } from '../types/profile';
 import { awaitReply } from './firebaseErrors';
 
-type ListUpdate<Item> = (items: Item[]) => Item[];
+/** Asks the server. If that friendship ends before the commit, the commit fails. */
+export type FriendshipCheck = (friendId: string) => Promise<boolean>;
+type ListUpdate<Item> = (items: Item[], isFriend: FriendshipCheck) => Promise<Item[]>;
 
 export interface MutationRepository {
   updateSettings: (uid: string, changes: Partial<ProfileSettings>) => Promise<void>;
@@ -25,8 +27,6 @@ export interface MutationRepository {
   publishStatus: (uid: string, status: PublishedStatus) => Promise<void>;
   updatePins: (uid: string, update: ListUpdate<string>) => Promise<void>;
   updateGroups: (uid: string, update: ListUpdate<FriendGroup>) => Promise<void>;
-  /** Asks the server, since the saved friend list can be out of date when a write is replayed. */
-  checkFriendship: (uid: string, friendId: string) => Promise<boolean>;
   saveDeviceToken: (installId: string, token: DeviceToken) => Promise<void>;
   deleteDeviceToken: (installId: string, uid: string) => Promise<void>;
 }
@@ -34,16 +34,36 @@ export interface MutationRepository {
 /** The rules refuse a write that leaves these different in the profile and in presence. */
 const MIRRORED_SETTINGS = ['sharingOn', 'lunchStart', 'lunchEnd', 'minGapMinutes'];
 
+async function readIsAccepted(
+  transaction: Transaction,
+  friendship: DocumentReference,
+): Promise<boolean> {
+  try {
+    return (await awaitReply(transaction.get(friendship))).get('state') === 'accepted';
+  } catch (error) {
+    // The rules deny reading a friendship that does not exist.
+    if (getFailureReason(error) === 'not_permitted') return false;
+    throw error;
+  }
+}
+
+/** Updates a list in a document whose id is its owner's uid. */
 function updateList<Item>(
   reference: DocumentReference,
   field: string,
   update: ListUpdate<Item>,
 ): Promise<void> {
+  const { firestore, id: uid } = reference;
   const request = runTransaction(
-    reference.firestore,
+    firestore,
     async (transaction) => {
+      const isFriend: FriendshipCheck = (friendId) =>
+        readIsAccepted(
+          transaction,
+          doc(firestore, COLLECTIONS.friendships, getPairId(uid, friendId)),
+        );
       const items = (await transaction.get(reference)).get(field) as Item[] | undefined;
-      transaction.set(reference, { [field]: update(items ?? []) });
+      transaction.set(reference, { [field]: await update(items ?? [], isFriend) });
     },
     // The write queue retries in order. A retry by the SDK could commit after a later write.
     { maxAttempts: 1 },
@@ -74,16 +94,6 @@ export function createMutationRepository(firestore: Firestore): MutationReposito
       updateList(doc(firestore, COLLECTIONS.pins, uid), 'friendIds', update),
     updateGroups: (uid, update) =>
       updateList(doc(firestore, COLLECTIONS.groups, uid), 'groups', update),
-    async checkFriendship(uid, friendId) {
-      const reference = doc(firestore, COLLECTIONS.friendships, getPairId(uid, friendId));
-      try {
-        return (await awaitReply(getDocFromServer(reference))).get('state') === 'accepted';
-      } catch (error) {
-        // The rules deny reading a friendship that does not exist.
-        if (getFailureReason(error) === 'not_permitted') return false;
-        throw error;
-      }
-    },
     saveDeviceToken: (installId, token) =>
       awaitReply(setDoc(getTokenReference(token.profileId, installId), token)),
     deleteDeviceToken: (installId, uid) => awaitReply(deleteDoc(getTokenReference(uid, installId))),

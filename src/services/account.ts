@@ -2,6 +2,7 @@ import { Failure } from '../domain/failure';
 import { updateAccount } from '../store/appStore';
 import { selectUid } from '../store/selectors';
 import type { Profile } from '../types/profile';
+import { requestAlertPermission } from './alertSchedule';
 import {
   callServer,
   logFailure,
@@ -19,10 +20,13 @@ export async function signIn(context: ServiceContext): Promise<void> {
   const backend = await context.loadBackend();
   const { displayName, ...user } = await backend.signIn(googleIdToken);
   const profile = await backend.queryProfile(user.uid).read();
-  await context.persistence.openAccount(
-    user,
-    profile?.idStatus === 'verified' ? { profile } : { onboarding: { step: 'name', displayName } },
-  );
+  if (profile?.idStatus !== 'verified') {
+    return context.persistence.openAccount(user, { onboarding: { step: 'name', displayName } });
+  }
+  await context.persistence.openAccount(user, { profile });
+  // A returning student skips onboarding, so a new phone would otherwise never ask.
+  if ((await context.localAlerts.getPermission()) === 'undetermined')
+    await requestAlertPermission(context);
 }
 
 export async function signOut(context: ServiceContext): Promise<void> {

@@ -8,7 +8,7 @@ import { closeDeletedAccount, closeExpiredAccount, receiveProfile } from './acco
 import { reportInterruption, reportServerState } from './connection';
 import { logFailure, requireUid, type ServiceContext } from './context';
 import { receiveFriendships, receivePresence, watchFriendPresence } from './friendPresence';
-import { startHeartbeat } from './heartbeat';
+import { pingServer, startHeartbeat } from './heartbeat';
 import { combineSubscriptions, observeState } from './subscriptions';
 
 type QueryConsumer<Result> = <Value>(
@@ -89,7 +89,7 @@ export async function refreshAccountData(context: ServiceContext): Promise<void>
   const backend = await context.loadBackend();
   if ((await backend.getUid()) !== uid) return closeExpiredAccount(context);
   // A round trip comes first: a suspended app's listeners would answer with their old values.
-  if (await backend.queryIsDeleted(uid).read()) return closeDeletedAccount(context, uid);
+  if (await pingServer(context, backend, uid)) return closeDeletedAccount(context, uid);
 
   await Promise.all(
     mapAccountQueries(context, backend, uid, (query, receive) => query.read().then(receive)),

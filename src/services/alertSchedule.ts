@@ -41,8 +41,15 @@ export function reconcileAlerts(context: ServiceContext): Promise<void> {
   });
 }
 
+async function cancelAllAlerts({ localAlerts }: ServiceContext): Promise<void> {
+  const scheduledIds = await localAlerts.listScheduledIds();
+  await Promise.all(scheduledIds.map((id) => localAlerts.cancel(id)));
+}
+
 export function startAlertScheduling(context: ServiceContext): Unsubscribe {
-  const reconcile = (): void => void reconcileAlerts(context).catch(logFailure);
+  // A force stop on Android clears the alarms but leaves them listed, so a launch sets them again.
+  runExclusive(cancelAllAlerts, context).catch(logFailure);
+  const updateAlerts = (): void => void reconcileAlerts(context).catch(logFailure);
   return combineSubscriptions([
     observeState(
       context.store,
@@ -52,8 +59,8 @@ export function startAlertScheduling(context: ServiceContext): Unsubscribe {
         selectToday(state),
         state.alertPermission,
       ],
-      reconcile,
+      updateAlerts,
     ),
-    watchForeground(reconcile),
+    watchForeground(updateAlerts),
   ]);
 }

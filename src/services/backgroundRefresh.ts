@@ -1,6 +1,7 @@
 import { selectPhase } from '../store/selectors';
 import { refreshAccountData } from './accountData';
 import { reconcileAlerts } from './alertSchedule';
+import { expireOfflineState } from './connection';
 import { logFailure, type ServiceContext } from './context';
 import { notifyNewEvents } from './eventAlerts';
 import { publishStatus } from './ownPresence';
@@ -8,11 +9,11 @@ import { refreshSessions, syncTimetableIfDue } from './timetable';
 import { publishWidgets } from './widgetFeed';
 import type { WriteQueue } from './writeQueue';
 
-/** Stops at the first failure, so a dead network costs one timeout and not one for each step. */
+/** Stops at the first failed read, so a dead network costs one timeout and not one for each step. */
 async function exchangeWithServer(context: ServiceContext, queue: WriteQueue): Promise<void> {
   if (selectPhase(context.store.getState()) !== 'ready') return;
-  await queue.flush();
   await refreshAccountData(context);
+  await queue.sendQueuedWrites().catch(logFailure);
   await refreshSessions(context);
   await publishStatus(context);
 }
@@ -21,7 +22,7 @@ async function updateDeviceOutputs(context: ServiceContext): Promise<void> {
   await notifyNewEvents(context).catch(logFailure);
   await reconcileAlerts(context).catch(logFailure);
   await publishWidgets(context).catch(logFailure);
-  await context.persistence.flush();
+  await context.persistence.saveChanges();
 }
 
 /** Does once what the running app does continuously. */
@@ -29,8 +30,9 @@ export async function runBackgroundRefresh(
   context: ServiceContext,
   queue: WriteQueue,
 ): Promise<void> {
-  await context.persistence.hydrate();
+  await context.persistence.hydrateStore();
   context.store.setState({ now: context.clock.now() });
+  expireOfflineState(context.store);
 
   async function refreshDevice(): Promise<void> {
     await exchangeWithServer(context, queue).catch(logFailure);

@@ -1,6 +1,6 @@
-import { watchNetwork } from '../platform/deviceEvents';
+import { watchForeground, watchNetwork } from '../platform/deviceEvents';
 import type { AppStore } from '../store/appStore';
-import { selectUid } from '../store/selectors';
+import { selectIsDisconnected, selectUid } from '../store/selectors';
 import type { Unsubscribe } from '../types/subscriptions';
 import { combineSubscriptions, observeState } from './subscriptions';
 
@@ -21,13 +21,17 @@ export function reportInterruption(store: AppStore): void {
   if (store.getState().connection === 'online') reportServerState(store, 'connecting');
 }
 
+/** Lets requests be tried again. iOS reports no network change while the app is suspended. */
+export function expireOfflineState(store: AppStore): void {
+  if (store.getState().connection === 'offline') store.setState({ connection: 'unresponsive' });
+}
+
 export function startConnectionMonitor(store: AppStore): Unsubscribe {
   let connectTimer: ReturnType<typeof setTimeout> | undefined;
 
   function handleNetworkChange(isConnected: boolean): void {
     if (!isConnected) store.setState({ connection: 'offline' });
-    else if (store.getState().connection === 'offline')
-      store.setState({ connection: 'connecting' });
+    else if (selectIsDisconnected(store.getState())) store.setState({ connection: 'connecting' });
   }
 
   function resetConnectTimer(isConnecting: boolean): void {
@@ -38,6 +42,7 @@ export function startConnectionMonitor(store: AppStore): Unsubscribe {
 
   return combineSubscriptions([
     watchNetwork(handleNetworkChange),
+    watchForeground(() => expireOfflineState(store)),
     observeState(
       store,
       (state) => state.connection === 'connecting' && selectUid(state) !== null,

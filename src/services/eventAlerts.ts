@@ -2,6 +2,7 @@ import { formatCount } from '../domain/formatText';
 import { getFriendEvent } from '../domain/friendEvents';
 import { buildLink } from '../domain/links';
 import { describeChange } from '../domain/timetableChanges';
+import { isInForeground, watchForeground } from '../platform/deviceEvents';
 import { updateAccount } from '../store/appStore';
 import { selectProfile, selectUid, selectUnreadChanges } from '../store/selectors';
 import type { LocalAlert } from '../types/alerts';
@@ -10,12 +11,13 @@ import type { Profile } from '../types/profile';
 import type { Unsubscribe } from '../types/subscriptions';
 import type { TimetableChange } from '../types/timetable';
 import { logFailure, showMessage, type ServiceContext } from './context';
-import { observeState } from './subscriptions';
+import { combineSubscriptions, observeState } from './subscriptions';
 
+/** Something to tell the student once. An event whose toggle is off has neither field. */
 interface AccountEvent {
-  alert: LocalAlert;
-  shouldNotify: boolean;
-  shouldToast: boolean;
+  id: string;
+  alert?: Omit<LocalAlert, 'id'>;
+  toastText?: string;
 }
 
 function listFriendEvents(
@@ -27,12 +29,13 @@ function listFriendEvents(
     const event = getFriendEvent(friendship);
     if (event?.recipientId !== profile.authSubject) return [];
     const { id, title, body, preference } = event;
-    return {
-      alert: { id, title, body, link: buildLink({ type: 'friends' }) },
-      shouldNotify: profile[preference] && !hasPushChannel,
-      // A scan grants access without approval, so the owner is told even with notifications off.
-      shouldToast: friendship.origin === 'qr',
-    };
+    const alert = { title, body, link: buildLink({ type: 'friends' }) };
+    const events: AccountEvent[] = [
+      profile[preference] && !hasPushChannel ? { id, alert } : { id },
+    ];
+    // A scan grants access without approval, so the owner is told even with notifications off.
+    if (friendship.origin === 'qr') events.push({ id: `${id}:toast`, toastText: body });
+    return events;
   });
 }
 
@@ -43,13 +46,13 @@ function listChangeEvents(changes: TimetableChange[], profile: Profile): Account
     const lines = changes
       .filter((change) => change.detectedAt === detectedAt)
       .map((change) => `${change.current.title}: ${describeChange(change)}`);
+    const id = `changes:${detectedAt}`;
     const alert = {
-      id: `changes:${detectedAt}`,
       title: formatCount(lines.length, 'timetable change'),
       body: lines.join('\n'),
       link: buildLink({ type: 'today' }),
     };
-    return { alert, shouldNotify: profile.notifyTimetableChanges, shouldToast: false };
+    return profile.notifyTimetableChanges ? { id, alert } : { id };
   });
 }
 
@@ -62,25 +65,31 @@ export async function notifyNewEvents(context: ServiceContext): Promise<void> {
   const { friendships, notifiedEventIds } = state.account;
   if (!uid || !profile || !friendships) return;
 
+  // The first read after a sign-in is history, so it only sets the baseline.
+  const isNew = ({ id }: AccountEvent): boolean =>
+    notifiedEventIds !== null && !notifiedEventIds.includes(id);
+  const awaitsForeground = (event: AccountEvent): boolean =>
+    isNew(event) && event.toastText !== undefined && !isInForeground();
   const events = [
     ...listFriendEvents(friendships, profile, pushChannel !== undefined),
     ...listChangeEvents(selectUnreadChanges(state), profile),
-  ];
-  updateAccount(store, uid, { notifiedEventIds: events.map(({ alert }) => alert.id) });
-  // The first read after a sign-in is history, so it only sets the baseline.
-  if (notifiedEventIds === null) return;
+  ].filter((event) => !awaitsForeground(event));
 
-  const newEvents = events.filter(({ alert }) => !notifiedEventIds.includes(alert.id));
-  for (const { alert, shouldNotify, shouldToast } of newEvents) {
-    if (shouldToast) showMessage(context, alert.body);
-    if (shouldNotify) await localAlerts.present(alert);
+  updateAccount(store, uid, { notifiedEventIds: events.map(({ id }) => id) });
+  for (const { id, alert, toastText } of events.filter(isNew)) {
+    if (toastText) showMessage(context, toastText);
+    if (alert) await localAlerts.present({ id, ...alert });
   }
 }
 
 export function startEventAlerts(context: ServiceContext): Unsubscribe {
-  return observeState(
-    context.store,
-    (state) => [state.account.friendships, selectUnreadChanges(state)],
-    () => void notifyNewEvents(context).catch(logFailure),
-  );
+  const checkEvents = (): void => void notifyNewEvents(context).catch(logFailure);
+  return combineSubscriptions([
+    observeState(
+      context.store,
+      (state) => [state.account.friendships, selectUnreadChanges(state)],
+      checkEvents,
+    ),
+    watchForeground(checkEvents),
+  ]);
 }

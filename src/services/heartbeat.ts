@@ -12,9 +12,19 @@ import { combineSubscriptions } from './subscriptions';
 const HEARTBEAT_INTERVAL_MS = (STALE_STATUS_MINUTES / 2) * millisecondsInMinute;
 
 /**
- * Checks that the server still answers, since a silent listener may be idle or dead. The check
- * reads the deletion record: no listener holds that document, so it takes a real round trip.
+ * Makes one round trip to the server, and resolves to whether the account has been deleted. No
+ * listener holds the deletion record, so Firestore cannot answer this read from memory.
  */
+export async function pingServer(
+  { store }: ServiceContext,
+  backend: Backend,
+  uid: string,
+): Promise<boolean> {
+  if (store.getState().connection !== 'online') await backend.restartNetwork();
+  return backend.queryIsDeleted(uid).read();
+}
+
+/** Checks periodically that the server answers, since a silent listener may be idle or dead. */
 export function startHeartbeat(
   context: ServiceContext,
   backend: Backend,
@@ -48,7 +58,7 @@ export function startHeartbeat(
   function checkServer(): void {
     cancelCheck();
     if (store.getState().connection === 'offline') return;
-    const check = backend.queryIsDeleted(uid).read();
+    const check = pingServer(context, backend, uid);
     latestCheck = check;
     check.then(
       (isDeleted) => check === latestCheck && handleReply(isDeleted),
@@ -59,7 +69,13 @@ export function startHeartbeat(
   return combineSubscriptions([
     watchForeground(checkServer),
     context.clock.onAdjust?.(checkServer),
-    store.subscribe(({ connection }) => connection === 'offline', checkServer),
+    store.subscribe(
+      ({ connection }) => connection,
+      (connection, previous) => {
+        const hasNetworkReturned = connection === 'connecting' && previous !== 'online';
+        if (hasNetworkReturned) checkServer();
+      },
+    ),
     cancelCheck,
   ]);
 }

@@ -17,11 +17,11 @@ type AccountUpdate = (account: AccountData) => Partial<AccountData>;
 /** Keeps the store's `device` and `account` in device storage. */
 export interface Persistence {
   /** Fills the store from storage once, then saves each change. */
-  hydrate: () => Promise<void>;
+  hydrateStore: () => Promise<void>;
   /** Resolves when the current state is saved. */
-  flush: () => Promise<void>;
+  saveChanges: () => Promise<void>;
   /** Saves an update before the store shows it. If saving fails, nothing changes. */
-  commit: (uid: string, update: AccountUpdate) => Promise<void>;
+  commitUpdate: (uid: string, update: AccountUpdate) => Promise<void>;
   /** Signs `user` in on this device, and erases any other account's data. */
   openAccount: (user: SignedInUser, data: Partial<AccountData>) => Promise<void>;
   /** Signs out and erases the account's data. A retained queue resumes at its next sign-in. */
@@ -53,7 +53,7 @@ export function createPersistence(store: AppStore): Persistence {
     runExclusive(saveChanges).catch((error) => console.warn('Saving the store failed', error));
   }
 
-  async function hydrate(): Promise<void> {
+  async function hydrateStore(): Promise<void> {
     if (store.getState().isHydrated) return;
     savedDevice = await readDeviceData();
     savedAccount = savedDevice.user ? await readAccountData(savedDevice.user.uid) : EMPTY_ACCOUNT;
@@ -62,7 +62,7 @@ export function createPersistence(store: AppStore): Persistence {
     store.subscribe(({ account }) => account, scheduleSave);
   }
 
-  async function commit(uid: string, update: AccountUpdate): Promise<void> {
+  async function commitUpdate(uid: string, update: AccountUpdate): Promise<void> {
     if (selectUid(store.getState()) !== uid) throw new Failure('signed_out');
     await writeAccountData(uid, update(store.getState().account));
     // `update` runs again because a snapshot can change the account during the write.
@@ -81,7 +81,7 @@ export function createPersistence(store: AppStore): Persistence {
     const uid = selectUid(store.getState());
     if (uid === null) return;
     store.setState(({ device }) => ({
-      device: { ...device, user: null, pendingLink: null },
+      device: { ...device, user: null },
       account: EMPTY_ACCOUNT,
     }));
     await eraseAccountData({ retainQueueOf: retainQueue ? uid : null });
@@ -89,9 +89,9 @@ export function createPersistence(store: AppStore): Persistence {
   }
 
   return {
-    hydrate: () => runExclusive(hydrate),
-    flush: () => runExclusive(saveChanges),
-    commit: (uid, update) => runExclusive(commit, uid, update),
+    hydrateStore: () => runExclusive(hydrateStore),
+    saveChanges: () => runExclusive(saveChanges),
+    commitUpdate: (uid, update) => runExclusive(commitUpdate, uid, update),
     openAccount: (user, data) => runExclusive(openAccount, user, data),
     closeAccount: ({ retainQueue }) => runExclusive(closeAccount, retainQueue),
   };

@@ -2,33 +2,34 @@ import { Failure } from '../domain/failure';
 import { getActiveOverride } from '../domain/status';
 import { applyGroupWrite, applyPinWrite, assertWithinLimits } from '../domain/writes';
 import type { Backend } from '../repositories/backend';
+import type { FriendshipCheck } from '../repositories/mutationRepository';
 import type { FriendGroup } from '../types/friends';
 import type { Instant } from '../types/time';
 import type { GroupWrite, PinWrite, Write } from '../types/writes';
 
-function sendPinWrite(backend: Backend, uid: string, write: PinWrite): Promise<void> {
-  return backend.updatePins(uid, (current) => {
-    const pinnedIds = applyPinWrite(current, write);
-    assertWithinLimits({ pinnedIds });
-    return pinnedIds;
-  });
+async function updatePinnedIds(
+  storedIds: string[],
+  write: PinWrite,
+  isFriend: FriendshipCheck,
+): Promise<string[]> {
+  if (write.type === 'addPin' && !(await isFriend(write.friendId)))
+    throw new Failure('friendship_changed');
+  const pinnedIds = applyPinWrite(storedIds, write);
+  assertWithinLimits({ pinnedIds });
+  return pinnedIds;
 }
 
-function sendGroupWrite(backend: Backend, uid: string, write: GroupWrite): Promise<void> {
-  return backend.updateGroups(uid, (current) => {
-    const groups = applyGroupWrite(current, write);
-    assertWithinLimits({ groups });
-    return groups;
-  });
-}
-
-async function removeFormerFriends(
-  backend: Backend,
-  uid: string,
-  group: FriendGroup,
-): Promise<FriendGroup> {
-  const isFriend = await Promise.all(group.memberIds.map((id) => backend.checkFriendship(uid, id)));
-  return { ...group, memberIds: group.memberIds.filter((_, index) => isFriend[index]) };
+async function updateGroupList(
+  storedGroups: FriendGroup[],
+  write: GroupWrite,
+  isFriend: FriendshipCheck,
+): Promise<FriendGroup[]> {
+  if (write.type === 'deleteGroup') return applyGroupWrite(storedGroups, write);
+  const areFriends = await Promise.all(write.group.memberIds.map(isFriend));
+  const memberIds = write.group.memberIds.filter((_, index) => areFriends[index]);
+  const groups = applyGroupWrite(storedGroups, { ...write, group: { ...write.group, memberIds } });
+  assertWithinLimits({ groups });
+  return groups;
 }
 
 /** Sends one queued write to the server. Sending it again has no further effect. */
@@ -45,18 +46,14 @@ export async function sendWrite(
       // An expired override is dropped, but it still clears the override that it replaced.
       return backend.setOverride(uid, getActiveOverride(write.override, now));
     case 'addPin':
-      if (!(await backend.checkFriendship(uid, write.friendId)))
-        throw new Failure('friendship_changed');
-      return sendPinWrite(backend, uid, write);
     case 'removePin':
     case 'movePin':
-      return sendPinWrite(backend, uid, write);
-    case 'saveGroup': {
-      const group = await removeFormerFriends(backend, uid, write.group);
-      return sendGroupWrite(backend, uid, { ...write, group });
-    }
+      return backend.updatePins(uid, (ids, isFriend) => updatePinnedIds(ids, write, isFriend));
+    case 'saveGroup':
     case 'deleteGroup':
-      return sendGroupWrite(backend, uid, write);
+      return backend.updateGroups(uid, (groups, isFriend) =>
+        updateGroupList(groups, write, isFriend),
+      );
     case 'respondRequest':
       return backend.callFunction(write.type, { ...write.target, response: write.response });
     case 'removeFriend':

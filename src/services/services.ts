@@ -27,11 +27,11 @@ import { createWriteQueue, type WriteQueue } from './writeQueue';
 export interface Services extends Pick<Adapters, 'campus' | 'clock'> {
   store: AppStore;
   /** Reads the saved data. It needs neither Firebase nor a network. */
-  hydrate: () => Promise<void>;
-  /** Loads Firebase and starts all continuous work. Call it after `hydrate` has resolved. */
+  hydrateStore: () => Promise<void>;
+  /** Loads Firebase and starts all continuous work. Call it after `hydrateStore` has resolved. */
   start: () => Unsubscribe;
   runBackgroundRefresh: () => Promise<void>;
-  enqueueWrite: WriteQueue['enqueue'];
+  enqueueWrite: WriteQueue['enqueueWrite'];
   account: {
     signIn: () => Promise<void>;
     signOut: () => Promise<void>;
@@ -71,7 +71,7 @@ export function createServices(adapters: Adapters): Services {
 
   function openLink(url: string): void {
     if (parseLink(url) === null) return;
-    void persistence.hydrate().then(() => updateDevice(store, { pendingLink: url }));
+    void persistence.hydrateStore().then(() => updateDevice(store, { pendingLink: url }));
   }
 
   function start(): Unsubscribe {
@@ -81,7 +81,7 @@ export function createServices(adapters: Adapters): Services {
       watchLinks(openLink),
       context.localAlerts.onOpen(openLink),
       startAccountListeners(context),
-      queue.start(),
+      queue.startSending(),
       startTimetableUpdates(context),
       startStatusPublishing(context),
       startPushRegistration(context),
@@ -95,10 +95,10 @@ export function createServices(adapters: Adapters): Services {
     store,
     campus,
     clock,
-    hydrate: persistence.hydrate,
+    hydrateStore: persistence.hydrateStore,
     start,
     runBackgroundRefresh: () => runBackgroundRefresh(context, queue),
-    enqueueWrite: queue.enqueue,
+    enqueueWrite: queue.enqueueWrite,
     account: {
       signIn: () => signIn(context),
       signOut: () => signOut(context),

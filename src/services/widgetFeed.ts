@@ -23,13 +23,13 @@ export function publishWidgets({
 }
 
 export function startWidgetFeed(context: ServiceContext): Unsubscribe {
-  const publish = (): void => void publishWidgets(context).catch(logFailure);
+  const updateWidgets = (): void => void publishWidgets(context).catch(logFailure);
   return combineSubscriptions([
     observeState(
       context.store,
       (state) => [selectWidgetSource(state), selectToday(state)],
-      publish,
+      updateWidgets,
     ),
-    watchForeground(publish),
+    watchForeground(updateWidgets),
   ]);
 }

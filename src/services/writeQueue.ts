@@ -1,7 +1,13 @@
 import pLimit from 'p-limit';
 import { getRetryDelay } from '../domain/backoff';
 import { getFailureReason, isRetryable } from '../domain/failure';
-import { appendWrite, applyWrites, assertWithinLimits, getWriteEffect } from '../domain/writes';
+import {
+  appendWrite,
+  applyWrites,
+  assertWithinLimits,
+  findNextWrite,
+  getWriteEffect,
+} from '../domain/writes';
 import { selectUid } from '../store/selectors';
 import type { Unsubscribe } from '../types/subscriptions';
 import type { Write } from '../types/writes';
@@ -11,19 +17,19 @@ import { combineSubscriptions, observeState } from './subscriptions';
 
 export interface WriteQueue {
   /** Resolves once `write` is saved on the device. It is sent when there is a connection. */
-  enqueue: (write: Write) => Promise<void>;
+  enqueueWrite: (write: Write) => Promise<void>;
   /** Sends the queued writes in order. Rejects at the first transient failure. */
-  flush: () => Promise<void>;
-  /** Flushes on each new write and each change of connection, and retries with back-off. */
-  start: () => Unsubscribe;
+  sendQueuedWrites: () => Promise<void>;
+  /** Sends on each new write and each change of connection, and retries with back-off. */
+  startSending: () => Unsubscribe;
 }
 
 export function createWriteQueue(context: ServiceContext): WriteQueue {
   const { store, persistence, clock } = context;
   const runExclusive = pLimit(1);
 
-  async function enqueue(write: Write): Promise<void> {
-    await persistence.commit(requireUid(context), (account) => {
+  async function enqueueWrite(write: Write): Promise<void> {
+    await persistence.commitUpdate(requireUid(context), (account) => {
       if (write.type === 'addPin' || write.type === 'saveGroup') {
         assertWithinLimits(getWriteEffect(applyWrites(account, account.queue), write));
       }
@@ -44,38 +50,38 @@ export function createWriteQueue(context: ServiceContext): WriteQueue {
     }
   }
 
-  async function sendQueuedWrites(): Promise<void> {
+  async function drainQueue(): Promise<void> {
     const state = store.getState();
     const uid = selectUid(state);
-    const [write] = state.account.queue;
+    const write = findNextWrite(state.account.queue);
     if (uid === null || write === undefined || state.connection === 'offline') return;
 
     const isAccepted = await attemptWrite(uid, write);
     // Applying the effect here keeps it on screen until the matching snapshot arrives.
-    await persistence.commit(uid, (account) => ({
+    await persistence.commitUpdate(uid, (account) => ({
       ...(isAccepted && getWriteEffect(account, write)),
       queue: account.queue.filter((queued) => queued !== write),
     }));
-    return sendQueuedWrites();
+    return drainQueue();
   }
 
-  const flush = (): Promise<void> => runExclusive(sendQueuedWrites);
+  const sendQueuedWrites = (): Promise<void> => runExclusive(drainQueue);
 
-  function start(): Unsubscribe {
+  function startSending(): Unsubscribe {
     let failureCount = 0;
     let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
-    async function flushWithRetry(): Promise<void> {
-      // A flush that is already waiting will send everything that is queued by then.
+    async function sendWithRetry(): Promise<void> {
+      // A run that is already waiting will send everything that is queued by then.
       if (runExclusive.pendingCount > 0) return;
       try {
-        await flush();
+        await sendQueuedWrites();
         failureCount = 0;
       } catch (error) {
         logFailure(error);
         failureCount += 1;
         clearTimeout(retryTimer);
-        retryTimer = setTimeout(() => void flushWithRetry(), getRetryDelay(failureCount));
+        retryTimer = setTimeout(() => void sendWithRetry(), getRetryDelay(failureCount));
       }
     }
 
@@ -83,11 +89,11 @@ export function createWriteQueue(context: ServiceContext): WriteQueue {
       observeState(
         store,
         ({ account, connection }) => [account.queue.at(-1), connection],
-        () => void flushWithRetry(),
+        () => void sendWithRetry(),
       ),
       () => clearTimeout(retryTimer),
     ]);
   }
 
-  return { enqueue, flush, start };
+  return { enqueueWrite, sendQueuedWrites, startSending };
 }

@@ -8,7 +8,6 @@ export interface Palette {
   scheme: ColorScheme;
   page: HexColor;
   card: HexColor;
-  inset: HexColor;
   outline: HexColor;
   /** The border of a field or the track of a switch, at 3:1 contrast. */
   control: HexColor;
@@ -16,7 +15,7 @@ export interface Palette {
   /** Text on a surface that is filled with a tone's `color`. */
   onFill: HexColor;
   scrim: HexColor;
-  /** Each `color` has at least 4.5:1 contrast on its `tint`, and on `page`, `card` and `inset`. */
+  /** Each `color` has at least 4.5:1 contrast on its `tint`, and on `page` and `card`. */
   tones: Record<Tone, { color: HexColor; tint: HexColor }>;
   /** Backgrounds for `text`, from "few people are free" to "most are". */
   freeShades: readonly HexColor[];
@@ -29,7 +28,6 @@ export const PALETTES: Record<ColorScheme, Palette> = {
     scheme: 'light',
     page: '#F7F8FA',
     card: '#FFFFFF',
-    inset: '#F3F4F6',
     outline: '#E5E7EB',
     control: '#868D9A',
     text: '#17181C',
@@ -49,7 +47,6 @@ export const PALETTES: Record<ColorScheme, Palette> = {
     scheme: 'dark',
     page: '#0F1115',
     card: '#171A21',
-    inset: '#1F242D',
     outline: '#292E38',
     control: '#6B7280',
     text: '#F5F7FA',

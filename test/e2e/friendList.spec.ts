@@ -81,6 +81,15 @@ test('a pinned friend moves to the top', async ({ openDevice }) => {
   await expect(getItems(page, 'friend')).toHaveText([/Zoë/, /Ben/]);
 });
 
+test("a pin reaches the student's other device", async ({ openDevice }) => {
+  const { ada } = await createCircle();
+  const devices = [await openDevice({ student: ada }), await openDevice({ student: ada })];
+  for (const { page } of devices) await openTab(page, 'Friends');
+  await tapButton(devices[0].page, 'Pin Zoë');
+
+  await expect(getButton(devices[1].page, 'Unpin Zoë')).toBeVisible();
+});
+
 test('reordering pins reorders the widget', async ({ openDevice }) => {
   const { ada, ben, zoe } = await createCircle();
   await setPins(ada, [ben, zoe]);

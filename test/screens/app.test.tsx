@@ -124,6 +124,44 @@ test('a field error is announced to screen readers', async () => {
   );
 });
 
+test('every switch has a label that VoiceOver and TalkBack can read', async () => {
+  await launchApp();
+  await tapButton('Settings');
+
+  for (const { props } of screen.getAllByRole('switch')) {
+    expect(props.accessibilityLabel).toEqual(expect.any(String));
+  }
+});
+
+test('the next account starts onboarding at its first step', async () => {
+  server.accounts.ada.profile = null;
+  server.addAccount('ben').profile = null;
+  await writeAccountData('ada', {
+    profile: null,
+    onboarding: { step: 'studentId', displayName: 'Ada' },
+  });
+  await launchApp({ requestGoogleIdToken: async () => 'ben' });
+  await tapButton(/Use another account/);
+  await tapButton(/Continue with Google/);
+
+  expect(screen.getByText('Step 1 of 3')).toBeOnTheScreen();
+});
+
+test('a late reply to a request does not close the screen that is open by then', async () => {
+  let sendReply;
+  const callFunction = () => new Promise((resolve) => (sendReply = resolve));
+  await launchApp({ loadBackend: async () => ({ ...server.connect().backend, callFunction }) });
+  await tapButton('Friends');
+  await tapButton('Add by ID');
+  fireEvent.changeText(screen.getByLabelText('Student ID'), 'S7654321');
+  await advanceTime();
+  for (const name of ['Send request', 'Back', 'My QR']) await tapButton(name);
+  sendReply({ state: 'pending' });
+  await advanceTime();
+
+  expect(screen.getByRole('heading', { name: 'My QR' })).toBeOnTheScreen();
+});
+
 test('screens change without animation when motion is reduced', async () => {
   AccessibilityInfo.isReduceMotionEnabled.mockResolvedValueOnce(true);
   await launchApp();

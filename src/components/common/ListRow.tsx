@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Switch } from 'react-native';
+import { Pressable, StyleSheet, Switch } from 'react-native';
 import { PALETTES, type Tone } from '../../theme/palette';
 import { usePalette } from '../../theme/paletteContext';
 import { SPACING } from '../../theme/tokens';
@@ -51,19 +51,24 @@ interface SwitchRowProps extends RowContent {
   onChange: (value: boolean) => void;
 }
 
+/** react-native-web takes the thumb's colour in the "on" state from `activeThumbColor`. */
+const THUMB_COLORS = { thumbColor: PALETTES.dark.text, activeThumbColor: PALETTES.dark.text };
+
+/** The whole row is the touch target. Screen readers use the switch itself. */
 export function SwitchRow({ value, onChange, ...content }: SwitchRowProps): ReactNode {
   const palette = usePalette();
   return (
-    <ListRow {...content}>
-      <Switch
-        aria-label={content.title}
-        value={value}
-        onValueChange={onChange}
-        hitSlop={SPACING.md}
-        thumbColor={PALETTES.light.card}
-        trackColor={{ false: palette.control, true: palette.tones.brand.color }}
-      />
-    </ListRow>
+    <Pressable accessible={false} tabIndex={-1} onPress={() => onChange(!value)}>
+      <ListRow {...content}>
+        <Switch
+          {...THUMB_COLORS}
+          accessibilityLabel={content.title}
+          value={value}
+          onValueChange={onChange}
+          trackColor={{ false: palette.control, true: palette.tones.brand.color }}
+        />
+      </ListRow>
+    </Pressable>
   );
 }
 

@@ -41,8 +41,8 @@ export function LoadingPlaceholder({ label }: { label: string }): ReactNode {
   const palette = usePalette();
   return (
     <Column gap="md" style={styles.placeholder}>
-      <ActivityIndicator aria-label={label} size="large" color={palette.tones.brand.color} />
-      <Typography aria-hidden tone="neutral" centered>
+      <ActivityIndicator aria-hidden size="large" color={palette.tones.brand.color} />
+      <Typography tone="neutral" centered>
         {label}
       </Typography>
     </Column>

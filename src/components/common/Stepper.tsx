@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { Row } from './Flex';
 import { IconButton } from './IconButton';
 import { Typography } from './Typography';
@@ -15,6 +15,11 @@ interface Props {
 }
 
 export function Stepper({ label, value, min, max, step, formatValue, onChange }: Props): ReactNode {
+  function changeValue(newValue: number): void {
+    onChange(newValue);
+    AccessibilityInfo.announceForAccessibility(formatValue(newValue));
+  }
+
   return (
     <Row wrap spaceBetween>
       <Typography variant="bodyStrong">{label}</Typography>
@@ -23,16 +28,16 @@ export function Stepper({ label, value, min, max, step, formatValue, onChange }:
           icon="remove"
           label={`${label}: decrease`}
           disabled={value <= min}
-          onPress={() => onChange(Math.max(min, value - step))}
+          onPress={() => changeValue(Math.max(min, value - step))}
         />
-        <Typography aria-live="polite" variant="bodyStrong" centered style={styles.value}>
+        <Typography variant="bodyStrong" centered style={styles.value}>
           {formatValue(value)}
         </Typography>
         <IconButton
           icon="add"
           label={`${label}: increase`}
           disabled={value >= max}
-          onPress={() => onChange(Math.min(max, value + step))}
+          onPress={() => changeValue(Math.min(max, value + step))}
         />
       </Row>
     </Row>

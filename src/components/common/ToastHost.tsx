@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppStore, useServices } from '../../hooks/useServices';
@@ -27,25 +27,28 @@ export function ToastHost(): ReactNode {
     return () => clearTimeout(timer);
   }, [toast, dismiss]);
 
-  if (!toast) return null;
+  const toastStyle = { backgroundColor: palette.text, marginBottom: insets.bottom + BOTTOM_OFFSET };
   return (
-    <View style={[styles.overlay, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
-      <Row style={[styles.toast, { backgroundColor: palette.text }]}>
-        <Icon name={toast.isError ? 'alert-circle' : 'checkmark-circle'} color={palette.page} />
-        <Typography role="alert" variant="smallStrong" style={{ color: palette.page }}>
-          {toast.text}
-        </Typography>
-      </Row>
-    </View>
+    <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
+      {toast && (
+        <Row style={[styles.toast, toastStyle]}>
+          <Icon name={toast.isError ? 'alert-circle' : 'checkmark-circle'} color={palette.page} />
+          <Typography role="alert" variant="smallStrong" style={{ color: palette.page }}>
+            {toast.text}
+          </Typography>
+        </Row>
+      )}
+    </KeyboardAvoidingView>
   );
 }
 
 const styles = StyleSheet.create({
   overlay: {
     position: 'absolute',
-    left: PAGE_MARGIN,
-    right: PAGE_MARGIN,
+    inset: 0,
     alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingHorizontal: PAGE_MARGIN,
     pointerEvents: 'none',
   },
   toast: {

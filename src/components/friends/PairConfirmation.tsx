@@ -23,7 +23,7 @@ export function PairConfirmation({ token }: { token: string }): ReactNode {
   const pairing = useAction(async () => {
     const { state, name } = await friends.pairByToken({ token, confirm: true });
     toast.showMessage(state === 'accepted' ? `You and ${name} are now friends.` : 'Request sent.');
-    navigation.popTo('Tabs', { screen: 'Friends' });
+    if (navigation.isFocused()) navigation.popTo('Tabs', { screen: 'Friends' });
   });
 
   const startLookup = useEffectEvent(lookup.run);

@@ -12,7 +12,7 @@ export function SharingControls(): ReactNode {
   const isOffPending = !useIsHiddenFromFriends() && !sharingOn;
   const isDisconnected = useIsDisconnected();
   const updateSettings = useUpdateSettings();
-  const offText = isOffPending ? 'Waiting to send' : 'Friends see “Hidden”';
+  const offText = isOffPending ? 'Visible until sent' : 'Friends see “Hidden”';
   return (
     <>
       {isOffPending && isDisconnected && (

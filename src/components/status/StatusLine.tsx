@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { joinDetails } from '../../domain/formatText';
+import { joinClauses, joinDetails } from '../../domain/formatText';
 import type { StatusView } from '../../hooks/useStatus';
 import { STATUS_TONES } from '../../theme/palette';
 import type { StatusKind } from '../../types/presence';
@@ -9,7 +9,7 @@ import { Row } from '../common/Flex';
 import type { IconName } from '../common/Icon';
 import { Pill } from '../common/Pill';
 
-export const STATUS_ICONS: Record<StatusKind, IconName> = {
+const STATUS_ICONS: Record<StatusKind, IconName> = {
   in_class: 'school',
   free: 'cafe',
   lunch: 'restaurant',
@@ -21,7 +21,7 @@ export const STATUS_ICONS: Record<StatusKind, IconName> = {
 /** Returns the status as one phrase for screen readers: "In Class until 10:00, free at 12:00". */
 export function getStatusLabel(status: StatusView): string {
   const summary = status.untilText ? `${status.label} ${status.untilText}` : status.label;
-  return [summary, status.freeAtText, status.lastSeenText].filter(Boolean).join(', ');
+  return joinClauses(summary, status.freeAtText, status.lastSeenText);
 }
 
 /** A status chip and its times. The chip is muted when the status may be out of date. */

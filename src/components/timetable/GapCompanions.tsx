@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { formatCount } from '../../domain/formatText';
 import { formatInterval } from '../../domain/formatTime';
 import { useGapCompanions } from '../../hooks/useFriends';
@@ -9,18 +9,20 @@ import type { FreeGap } from '../../types/timetable';
 import { Avatar } from '../common/Avatar';
 import { ListCard } from '../common/Card';
 import { Dialog } from '../common/Dialog';
-import { Row } from '../common/Flex';
 import { Icon } from '../common/Icon';
 import { LinkRow } from '../common/ListRow';
 import { Touchable } from '../common/Touchable';
 import { Typography } from '../common/Typography';
 
-const MAX_AVATARS = 3;
+const AVATAR_SIZE = 30;
+/** Below this window width, a third avatar would wrap the strip onto a second line. */
+const THREE_AVATAR_WIDTH = 375;
 
 /** The friends who are also free during `gap`. A tap lists them with their overlaps. */
 export function GapCompanions({ gap }: { gap: FreeGap }): ReactNode {
   const navigation = useStackNavigation();
   const companions = useGapCompanions(gap);
+  const avatarCount = useWindowDimensions().width < THREE_AVATAR_WIDTH ? 2 : 3;
   const [isListOpen, setIsListOpen] = useState(false);
 
   function openFriend(friendId: string): void {
@@ -31,18 +33,18 @@ export function GapCompanions({ gap }: { gap: FreeGap }): ReactNode {
   if (companions.length === 0) return null;
   return (
     <>
-      <Touchable style={styles.button} onPress={() => setIsListOpen(true)}>
-        <Row>
-          <Row gap="xs">
-            {companions.slice(0, MAX_AVATARS).map(({ id, name }) => (
-              <Avatar key={id} name={name} size={30} />
-            ))}
-          </Row>
-          <Typography variant="smallStrong" tone="free">
-            {formatCount(companions.length, 'friend')} free
-          </Typography>
-          <Icon name="chevron-forward" size={16} tone="free" />
-        </Row>
+      <Touchable
+        aria-label={`${formatCount(companions.length, 'friend')} free`}
+        onPress={() => setIsListOpen(true)}
+        style={styles.button}
+      >
+        {companions.slice(0, avatarCount).map(({ id, name }) => (
+          <Avatar key={id} name={name} size={AVATAR_SIZE} />
+        ))}
+        <Typography variant="smallStrong" tone="free" style={styles.count}>
+          {companions.length}
+        </Typography>
+        <Icon name="chevron-forward" size={16} tone="free" />
       </Touchable>
       {isListOpen && (
         <Dialog
@@ -67,6 +69,6 @@ export function GapCompanions({ gap }: { gap: FreeGap }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  // The touch target is taller than the avatars, and overlaps the strip's padding.
-  button: { marginVertical: -SPACING.sm },
+  button: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  count: { marginLeft: SPACING.xs },
 });

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatDuration, formatInterval } from '../../domain/formatTime';
 import { usePalette } from '../../theme/paletteContext';
-import { RADIUS, SPACING } from '../../theme/tokens';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/tokens';
 import type { Interval } from '../../types/time';
 import type { FreeGap } from '../../types/timetable';
-import { Row } from '../common/Flex';
+import { Column, Row } from '../common/Flex';
 import { Icon } from '../common/Icon';
 import { Pill } from '../common/Pill';
 import { Typography } from '../common/Typography';
@@ -29,30 +29,38 @@ export function GapStrip({ gap, isWholeDay, children }: Props): ReactNode {
   const { color, tint } = usePalette().tones.free;
   return (
     <View testID="gap" style={[styles.strip, { backgroundColor: tint, borderColor: color }]}>
-      <Row accessible wrap spaceBetween>
-        <Row>
-          <Icon name="cafe-outline" tone="free" />
-          <Typography variant="smallStrong" tone="free">
-            Free {isWholeDay ? 'all day' : formatInterval(gap)}
-          </Typography>
+      <Row wrap spaceBetween>
+        <Row accessible gap="md" style={styles.summary}>
+          <Icon name="cafe-outline" size={22} tone="free" />
+          <Column style={styles.times}>
+            <Typography variant="smallStrong" tone="free">
+              Free {isWholeDay ? 'all day' : formatInterval(gap)}
+            </Typography>
+            <Typography variant="caption" tone="free">
+              {isWholeDay ? formatInterval(gap) : formatDuration(gap.minutes)}
+            </Typography>
+          </Column>
         </Row>
-        <Typography variant="small" tone="free">
-          {isWholeDay ? formatInterval(gap) : formatDuration(gap.minutes)}
-        </Typography>
+        {children}
       </Row>
-      {gap.lunch && <LunchMarker lunch={gap.lunch} />}
-      {children}
+      {gap.lunch && (
+        <View style={styles.lunch}>
+          <LunchMarker lunch={gap.lunch} />
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   strip: {
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
     borderWidth: 1,
     borderStyle: 'dashed',
     borderRadius: RADIUS.button,
   },
+  summary: { minHeight: MIN_TOUCH_SIZE },
+  times: { flexShrink: 1 },
+  lunch: { paddingBottom: SPACING.sm },
 });

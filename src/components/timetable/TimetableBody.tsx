@@ -64,12 +64,12 @@ function SyncNotice(): ReactNode {
 export function TimetableBody({ children }: { children: ReactNode }): ReactNode {
   const { color } = usePalette().tones.brand;
   const hasTimetable = useHasTimetable();
-  const { syncNow, isSyncing } = useSync();
+  const { syncNow, isOwnSyncRunning } = useSync();
   return (
     <ScreenBody
       refreshControl={
         <RefreshControl
-          refreshing={isSyncing}
+          refreshing={isOwnSyncRunning}
           onRefresh={syncNow}
           tintColor={color}
           colors={[color]}

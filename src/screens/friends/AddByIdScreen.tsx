@@ -22,7 +22,7 @@ export default function AddByIdScreen({ navigation }: StackScreenProps<'AddById'
           ? "They had already asked you, so you're now friends."
           : 'Request sent.',
       );
-      navigation.popTo('Tabs', { screen: 'Friends' });
+      if (navigation.isFocused()) navigation.popTo('Tabs', { screen: 'Friends' });
     },
   });
 

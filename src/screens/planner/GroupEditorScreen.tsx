@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 import { Button } from '../../components/common/Button';
 import { Confirmation } from '../../components/common/Dialog';
 import { DiscardGuard } from '../../components/common/DiscardGuard';
@@ -49,7 +50,11 @@ export default function GroupEditorScreen({
       actions={!isNew && deleteButton}
     >
       <FriendPicker selectedIds={memberIds} onChange={setMemberIds}>
-        <TextField label="Group name" {...form.getFieldProps('name')} />
+        <TextField
+          label="Group name"
+          {...form.getFieldProps('name')}
+          onSubmitEditing={() => Keyboard.dismiss()}
+        />
       </FriendPicker>
       <ScreenFooter>
         <Notice text={form.errorText ?? deletion.errorText} />

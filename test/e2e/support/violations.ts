@@ -16,6 +16,14 @@ function isCallableRefusal(message: ConsoleMessage) {
   );
 }
 
+/** The emulator answers 400 to a request that was in flight when the SDK closed its stream. */
+function isClosedStreamReply(message: ConsoleMessage) {
+  return (
+    /Firestore\/\w+\/channel\?.*SID=/.test(message.location().url) &&
+    message.text().includes('status of 400')
+  );
+}
+
 /** Records console errors and uncaught errors. Aborts and records requests that leave loopback. */
 export async function watchViolations(page: Page, wasNetworkInterrupted: () => boolean) {
   const violations: string[] = [];
@@ -23,7 +31,8 @@ export async function watchViolations(page: Page, wasNetworkInterrupted: () => b
 
   page.on('pageerror', (error) => violations.push(`Uncaught error: ${error.stack ?? error}`));
   page.on('console', (message) => {
-    if (message.type() !== 'error' || isCallableRefusal(message)) return;
+    if (message.type() !== 'error' || isCallableRefusal(message) || isClosedStreamReply(message))
+      return;
     if (wasNetworkInterrupted() && DISCONNECTION_MESSAGE.test(message.text())) return;
     const description = `${message.text()} (${message.location().url})`;
     if (allowedPatterns.some((pattern) => pattern.test(description))) return;

@@ -1,4 +1,4 @@
-import { advanceTime, createTestDevice, readStorage } from '../support/testDevice';
+import { advanceTime, createTestDevice, readStorage, runToCompletion } from '../support/testDevice';
 import { selectPhase } from '../../../src/store/selectors';
 import { buildAvailability, buildFriendship, buildSession, getInstant } from '../support/builders';
 
@@ -61,6 +61,12 @@ describe('the connection', () => {
     expect(device.getState().connection).toBe('unresponsive');
   });
 
+  test("restarts Firestore's network as soon as the device's returns", async () => {
+    await device.setConnected(false);
+    await device.setConnected(true);
+    expect(device.backend.restartNetwork).toHaveBeenCalledTimes(1);
+  });
+
   test('recovers by itself when a silent server answers again', async () => {
     device.server.isReachable = false;
     device.returnToForeground();
@@ -107,4 +113,12 @@ test('deleting the account on another device signs this one out', async () => {
   await advanceTime();
   expect(selectPhase(device.getState())).toBe('signedOut');
   expect(device.server.authUid).toBeNull();
+});
+
+test('a pairing link that has not been opened survives switching accounts', async () => {
+  const link = `campusapp://pair/${'t'.repeat(32)}`;
+  device.services.links.open(link);
+  await advanceTime();
+  await runToCompletion(device.services.account.signOut());
+  expect(device.getState().device.pendingLink).toBe(link);
 });

@@ -73,6 +73,20 @@ describe('class alerts', () => {
     expect(device.alerts.scheduled).toHaveLength(2);
   });
 
+  test('a launch sets them again, in case a force stop cleared the alarms', async () => {
+    const schedule = jest.spyOn(device.alerts, 'schedule');
+    await device.restart();
+    expect(schedule).toHaveBeenCalledTimes(2);
+    expect(device.alerts.scheduled).toHaveLength(2);
+  });
+
+  test('a returning student on a new phone is asked for the permission', async () => {
+    await runToCompletion(device.services.account.signOut());
+    device.alerts.permission = 'undetermined';
+    await device.signIn();
+    expect(device.alerts.scheduled).toHaveLength(2);
+  });
+
   test('signing out cancels them', async () => {
     await runToCompletion(device.services.account.signOut());
     expect(device.alerts.scheduled).toEqual([]);
@@ -108,6 +122,16 @@ describe('without a push channel', () => {
       await device.signIn();
       expect(device.alerts.presented).toEqual([]);
     });
+  });
+
+  test('a scan that was detected in the background is shown on returning to the app', async () => {
+    await device.signIn();
+    device.moveToBackground();
+    await addFriendship(buildFriendship('Ben', 'ada', { origin: 'qr', alertRecipientId: 'ada' }));
+    expect(device.getState().toast).toBeNull();
+
+    device.returnToForeground();
+    expect(device.getState().toast.text).toBe('Ben scanned your code and is now your friend.');
   });
 
   test('the changes that one sync detects notify once', async () => {

@@ -31,7 +31,7 @@ describe('with saved data', () => {
 
   test('the timetable is ready before the services start', async () => {
     device.terminate();
-    await device.services.hydrate();
+    await device.services.hydrateStore();
     expect(selectPhase(device.getState())).toBe('ready');
     expect(selectSessions(device.getState())).toEqual(device.ada.sessions);
   });

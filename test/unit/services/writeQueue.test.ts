@@ -1,5 +1,6 @@
 import { advanceTime, createTestDevice, readStorage, runToCompletion } from '../support/testDevice';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Failure } from '../../../src/domain/failure';
 import { selectPinnedFriends } from '../../../src/store/friendSelectors';
 import { selectProfile } from '../../../src/store/selectors';
 import { buildFriendship, getInstant } from '../support/builders';
@@ -93,6 +94,17 @@ describe('while offline', () => {
     expect(device.ada.groups).toEqual([{ id: 'g', name: 'Lab', memberIds: ['f2'] }]);
   });
 
+  test.each([
+    ['returning to the app', () => device.returnToForeground()],
+    ['a background run', () => runToCompletion(device.services.runBackgroundRefresh())],
+  ])('%s sends the queue even if the network returned unreported', async (_, resumeApp) => {
+    await updateSettings({ sharingOn: false });
+    device.server.isReachable = true;
+    await resumeApp();
+    await advanceTime();
+    expect(device.ada.profile.sharingOn).toBe(false);
+  });
+
   test('signing out discards the queue and all saved account data', async () => {
     await updateSettings({ displayName: 'Ada L' });
     await runToCompletion(device.services.account.signOut());
@@ -117,6 +129,14 @@ test('a transient failure is retried after 1 s, then 2 s', async () => {
   expect(device.ada.profile.displayName).toBe('ada');
   await advanceTime(1);
   expect(device.ada.profile.displayName).toBe('Ada L');
+});
+
+test('switching sharing off does not wait behind a write that keeps failing', async () => {
+  device.backend.callFunction = () => Promise.reject(new Failure('unreachable'));
+  await device.services.enqueueWrite({ type: 'unblockStudent', blockId: 'b1' });
+  await updateSettings({ sharingOn: false });
+  await advanceTime();
+  expect(device.ada.profile.sharingOn).toBe(false);
 });
 
 describe('a refused write', () => {

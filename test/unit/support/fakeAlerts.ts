@@ -5,7 +5,7 @@ export function createFakeAlerts() {
     scheduled: [],
     presented: [],
     getPermission: async () => alerts.permission,
-    requestPermission: async () => alerts.permission,
+    requestPermission: async () => (alerts.permission = 'granted'),
     present: async (alert) => void alerts.presented.push(alert),
     schedule: async (alert) => void alerts.scheduled.push(alert),
     listScheduledIds: async () => alerts.scheduled.map(({ id }) => id),

@@ -58,7 +58,7 @@ export function createFakeServer() {
       if (!server.isReachable || fault === 'loseRequest') return rejectAfterTimeout();
       if (uid !== server.authUid) throw new Failure('not_permitted');
       if (fault && fault !== 'loseReply') throw new Failure(fault);
-      apply(server.accounts[uid]);
+      await apply(server.accounts[uid]);
       server.onChange();
       if (fault === 'loseReply') return rejectAfterTimeout();
       await waitFor(LATENCY_MS);
@@ -84,6 +84,15 @@ export function createFakeServer() {
     const listFriendships = (uid) =>
       server.friendships.filter(({ memberIds }) => memberIds.includes(uid));
 
+    function updateList(uid, field, update) {
+      const isFriend = async (friendId) =>
+        listFriendships(uid).some(({ memberIds }) => memberIds.includes(friendId));
+      return sendRequest(
+        uid,
+        async (account) => (account[field] = await update(account[field], isFriend)),
+      );
+    }
+
     const backend = {
       async signIn(uid) {
         server.authUid = uid;
@@ -103,15 +112,12 @@ export function createFakeServer() {
       queryPresence: jest.fn((ids) =>
         createQuery(() => server.presences.filter(({ profileId }) => ids.includes(profileId))),
       ),
-      checkFriendship: async (uid, friendId) =>
-        listFriendships(uid).some(({ memberIds }) => memberIds.includes(friendId)),
+      restartNetwork: jest.fn(async () => {}),
       updateSettings: (uid, changes) =>
         sendRequest(uid, ({ profile }) => Object.assign(profile, changes)),
       setOverride: (uid, override) => sendRequest(uid, (account) => (account.override = override)),
-      updatePins: (uid, update) =>
-        sendRequest(uid, (account) => (account.pinnedIds = update(account.pinnedIds))),
-      updateGroups: (uid, update) =>
-        sendRequest(uid, (account) => (account.groups = update(account.groups))),
+      updatePins: (uid, update) => updateList(uid, 'pinnedIds', update),
+      updateGroups: (uid, update) => updateList(uid, 'groups', update),
       publishStatus: (uid, status) =>
         sendRequest(uid, (account) => account.publishedStatuses.push(status), null),
       saveDeviceToken: (installId, token) =>

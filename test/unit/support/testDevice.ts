@@ -5,7 +5,7 @@ import { createFakeAlerts } from './fakeAlerts';
 import { createFakeServer } from './fakeServer';
 
 const mockNetwork = { isConnected: true, listeners: new Set<(isConnected: boolean) => void>() };
-const mockForegroundListeners = new Set<() => void>();
+const mockForeground = { isActive: true, listeners: new Set<() => void>() };
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -13,10 +13,11 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('expo-crypto', () => ({ randomUUID: () => crypto.randomUUID() }));
 jest.mock('react-native', () => ({ Platform: { OS: 'ios' } }));
 jest.mock('../../../src/platform/deviceEvents', () => ({
+  isInForeground: () => mockForeground.isActive,
   watchLinks: () => () => {},
   watchForeground(listener) {
-    mockForegroundListeners.add(listener);
-    return () => mockForegroundListeners.delete(listener);
+    mockForeground.listeners.add(listener);
+    return () => mockForeground.listeners.delete(listener);
   },
   watchNetwork(listener) {
     mockNetwork.listeners.add(listener);
@@ -48,7 +49,8 @@ export async function createTestDevice(adapterOverrides = {}) {
   await AsyncStorage.clear();
   mockNetwork.isConnected = true;
   mockNetwork.listeners.clear();
-  mockForegroundListeners.clear();
+  mockForeground.isActive = true;
+  mockForeground.listeners.clear();
 
   const server = createFakeServer();
   let googleUid;
@@ -83,7 +85,7 @@ export async function createTestDevice(adapterOverrides = {}) {
     async restart() {
       await advanceTime(0);
       device.terminate();
-      await device.services.hydrate();
+      await device.services.hydrateStore();
       const stopServices = device.services.start();
       const terminate = stopProcess;
       stopProcess = () => [stopServices, terminate].forEach((stop) => stop());
@@ -104,7 +106,14 @@ export async function createTestDevice(adapterOverrides = {}) {
       await advanceTime(0);
     },
 
-    returnToForeground: () => mockForegroundListeners.forEach((listener) => listener()),
+    moveToBackground() {
+      mockForeground.isActive = false;
+    },
+
+    returnToForeground() {
+      mockForeground.isActive = true;
+      mockForeground.listeners.forEach((listener) => listener());
+    },
   };
 
   await device.restart();
