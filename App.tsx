@@ -52,7 +52,6 @@ function HydratedApp(): ReactNode {
 
 export function App({ services }: { services: Services }): ReactNode {
   const isHydrated = useStore(services.store, (state) => state.isHydrated);
-  useEffect(() => void services.hydrateStore(), [services]);
 
   return (
     <ServicesContext value={services}>

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import { findGapCompanions, type GapCompanion } from '../domain/freeTime';
 import {
   selectFreeFriendIds,
@@ -55,9 +55,8 @@ export function useOwnAvailability(): Availability | undefined {
 
 export function useGapCompanions(gap: FreeGap): GapCompanion[] {
   const { timezone } = useServices().campus;
-  // False in the first render, so that 200 friends do not delay the timetable's first frame.
-  const isMounted = useDeferredValue(true, false);
-  const people = useAppStore((state) => (isMounted ? selectPeople(state) : null));
+  // Left out of the first frame, so that 200 friends do not delay the timetable.
+  const people = useAppStore((state) => (state.isStarted ? selectPeople(state) : null));
   const now = useNow();
   return useMemo(
     () => findGapCompanions(gap, people ?? [], now, timezone),

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import type { StackRoutes } from '../types/routes';
 
-type StackNavigation = NativeStackNavigationProp<StackRoutes>;
+export type StackNavigation = NativeStackNavigationProp<StackRoutes>;
 
 export function useStackNavigation(): StackNavigation {
   return useNavigation<StackNavigation>();

@@ -1,18 +1,11 @@
-import {
-  DefaultTheme,
-  NavigationContainer,
-  useNavigationContainerRef,
-  type Theme,
-} from '@react-navigation/native';
-import { useEffect, useMemo, type ReactNode } from 'react';
-import { parseLink } from '../domain/links';
+import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { CrashBoundary } from '../components/common/CrashBoundary';
 import { useAccountPhase } from '../hooks/useAccount';
-import { useAppStore, useServices } from '../hooks/useServices';
+import { useAppStore } from '../hooks/useServices';
+import TodayScreen from '../screens/timetable/TodayScreen';
 import type { Palette } from '../theme/palette';
 import { usePalette } from '../theme/paletteContext';
-import type { StackRoutes } from '../types/routes';
-import { AppStack } from './AppStack';
-import { navigateToLink } from './navigateToLink';
 
 function createNavigationTheme(palette: Palette): Theme {
   return {
@@ -29,27 +22,31 @@ function createNavigationTheme(palette: Palette): Theme {
   };
 }
 
+/** Today alone. It is drawn before the navigators are loaded. */
+function FirstFrame(): ReactNode {
+  return (
+    <CrashBoundary>
+      <TodayScreen />
+    </CrashBoundary>
+  );
+}
+
 export function AppNavigation(): ReactNode {
-  const { links } = useServices();
   const palette = usePalette();
   const theme = useMemo(() => createNavigationTheme(palette), [palette]);
-  const navigation = useNavigationContainerRef<StackRoutes>();
   const isAccountReady = useAccountPhase() === 'ready';
+  const isStarted = useAppStore((state) => state.isStarted);
   const uid = useAppStore(({ device }) => device.user?.uid);
-  const pendingLink = useAppStore(({ device }) => device.pendingLink);
+  const [navigators, setNavigators] = useState<ReactNode>(null);
 
-  // A link waits in the store, so it survives sign-in, onboarding and a restart.
   useEffect(() => {
-    if (!isAccountReady || pendingLink === null) return;
-    links.clearPending();
-    const link = parseLink(pendingLink);
-    if (link) navigateToLink(navigation, link);
-  }, [isAccountReady, pendingLink, links, navigation]);
+    if (isStarted) void import('./AppStack').then(({ AppStack }) => setNavigators(<AppStack />));
+  }, [isStarted]);
 
   return (
     // The key gives each account a new navigation state.
-    <NavigationContainer key={uid} ref={navigation} theme={theme}>
-      <AppStack />
+    <NavigationContainer key={uid} theme={theme}>
+      {navigators ?? (isAccountReady && <FirstFrame />)}
     </NavigationContainer>
   );
 }

@@ -15,6 +15,7 @@ import { getPairId } from '../domain/friends';
 import type { FriendGroup } from '../types/friends';
 import type { PublishedStatus, StatusOverride } from '../types/presence';
 import type { DeviceToken, ProfileSettings } from '../types/profile';
+import type { Instant } from '../types/time';
 import { awaitReply } from './firebaseErrors';
 
 /** Asks the server. If that friendship ends before the commit, the commit fails. */
@@ -23,7 +24,8 @@ type ListUpdate<Item> = (items: Item[], isFriend: FriendshipCheck) => Promise<It
 
 export interface MutationRepository {
   updateSettings: (uid: string, changes: Partial<ProfileSettings>) => Promise<void>;
-  setOverride: (uid: string, override: StatusOverride | null) => Promise<void>;
+  /** Also publishes an override as the status, since every friend is billed a read per write. */
+  setOverride: (uid: string, override: StatusOverride | null, now: Instant) => Promise<void>;
   publishStatus: (uid: string, status: PublishedStatus) => Promise<void>;
   updatePins: (uid: string, update: ListUpdate<string>) => Promise<void>;
   updateGroups: (uid: string, update: ListUpdate<FriendGroup>) => Promise<void>;
@@ -88,7 +90,15 @@ export function createMutationRepository(firestore: Firestore): MutationReposito
         batch.update(getPresenceReference(uid), Object.fromEntries(mirrored));
       return awaitReply(batch.commit());
     },
-    setOverride: (uid, override) => awaitReply(updateDoc(getPresenceReference(uid), { override })),
+    setOverride(uid, override, now) {
+      const status: PublishedStatus | null = override && {
+        status: override.status,
+        until: override.expiresAt,
+        source: 'manual',
+        updatedAt: now,
+      };
+      return awaitReply(updateDoc(getPresenceReference(uid), { override, ...status }));
+    },
     publishStatus: (uid, status) => awaitReply(updateDoc(getPresenceReference(uid), { ...status })),
     updatePins: (uid, update) =>
       updateList(doc(firestore, COLLECTIONS.pins, uid), 'friendIds', update),

@@ -1,3 +1,4 @@
+import { minutesInDay } from 'date-fns/constants';
 import * as v from 'valibot';
 import { SYNC_FAILURE_MESSAGES } from '../constants/messages';
 import { isCampusDate } from '../domain/calendar';
@@ -10,6 +11,7 @@ import {
 import { FRIENDSHIP_STATES, REQUEST_RESPONSES } from '../types/friends';
 import { OVERRIDE_KINDS } from '../types/presence';
 import type { SyncFailureCause } from '../types/sync';
+import type { Interval, MinuteOfDay } from '../types/time';
 import { CHANGE_TYPES, CLASS_KINDS } from '../types/timetable';
 
 /** Increment this when stored data would fail these schemas, and add a tested migration. */
@@ -18,11 +20,15 @@ export const SAVED_DATA_VERSION = 1;
 /** One schema for each field, so that one damaged field does not discard the others. */
 export type FieldSchemas<Data> = { [Field in keyof Data]: v.GenericSchema<unknown, Data[Field]> };
 
+function isMinuteOfDay(value: unknown): boolean {
+  return typeof value === 'number' && value >= 0 && value <= minutesInDay;
+}
+
 const text = v.string();
 const flag = v.boolean();
 const ids = v.array(text);
 const count = v.pipe(v.number(), v.integer(), v.minValue(0));
-const minute = v.pipe(count, v.maxValue(1440));
+const minute = v.custom<MinuteOfDay>(isMinuteOfDay);
 const instant = v.pipe(v.number(), v.minValue(0), v.maxValue(Date.UTC(9999, 0)));
 const date = v.pipe(text, v.check(isCampusDate));
 
@@ -108,7 +114,15 @@ const friendship = v.object({
   respondedAt: v.nullable(instant),
 });
 
-const outlook = v.object({ ...dateRange, days: v.record(text, v.array(v.object(interval))) });
+/** 200 friends have about 8,000 intervals, too many for a schema each before the first frame. */
+const intervalList = v.custom<Interval[]>(
+  (list) =>
+    Array.isArray(list) &&
+    list.every(
+      (item?: Partial<Interval>) => isMinuteOfDay(item?.start) && isMinuteOfDay(item?.end),
+    ),
+);
+const outlook = v.object({ ...dateRange, days: v.record(text, intervalList) });
 const availability = v.object({ ...dayPreferences, override, outlook: v.nullable(outlook) });
 
 const write = v.variant('type', [

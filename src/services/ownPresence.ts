@@ -6,10 +6,13 @@ import {
   selectOwnAvailability,
   selectOwnStatus,
 } from '../store/selectors';
+import type { Status } from '../types/presence';
 import type { Unsubscribe } from '../types/subscriptions';
 import { watchForeground } from '../platform/deviceEvents';
 import { loadBackendAs, logFailure, requireUid, type ServiceContext } from './context';
 import { combineSubscriptions, observeState } from './subscriptions';
+
+type PublishTrigger = Pick<Status, 'kind' | 'until' | 'source'> & { canPublish: boolean };
 
 export async function publishStatus(context: ServiceContext): Promise<void> {
   const { store, clock, campus } = context;
@@ -25,19 +28,23 @@ function selectCanPublish(state: AppState): boolean {
   return selectIsLive(state) && selectMissingVersion(state) === null;
 }
 
+function selectPublishTrigger(state: AppState): PublishTrigger {
+  const { kind, until, source } = selectOwnStatus(state);
+  return { canPublish: selectCanPublish(state), kind, until, source };
+}
+
 /** Publishes the status on connecting, on each return to the app, and at each boundary. */
 export function startStatusPublishing(context: ServiceContext): Unsubscribe {
-  function selectTriggers(state: AppState): unknown[] {
-    const { kind, until, source } = selectOwnStatus(state);
-    return [selectCanPublish(state), kind, until, source];
-  }
-
   function publishIfPossible(): void {
     if (selectCanPublish(context.store.getState())) publishStatus(context).catch(logFailure);
   }
 
   return combineSubscriptions([
-    observeState(context.store, selectTriggers, publishIfPossible),
+    observeState(context.store, selectPublishTrigger, ({ source }, previous) => {
+      // The write that sets an override also publishes it.
+      const isNewOverride = source === 'manual' && previous.canPublish;
+      if (!isNewOverride) publishIfPossible();
+    }),
     watchForeground(publishIfPossible),
   ]);
 }

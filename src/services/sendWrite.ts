@@ -44,7 +44,7 @@ export async function sendWrite(
       return backend.updateSettings(uid, write.changes);
     case 'setOverride':
       // An expired override is dropped, but it still clears the override that it replaced.
-      return backend.setOverride(uid, getActiveOverride(write.override, now));
+      return backend.setOverride(uid, getActiveOverride(write.override, now), now);
     case 'addPin':
     case 'removePin':
     case 'movePin':

@@ -26,9 +26,7 @@ import { createWriteQueue, type WriteQueue } from './writeQueue';
 /** The app's use cases, as hooks and entry points call them. */
 export interface Services extends Pick<Adapters, 'campus' | 'clock'> {
   store: AppStore;
-  /** Reads the saved data. It needs neither Firebase nor a network. */
-  hydrateStore: () => Promise<void>;
-  /** Loads Firebase and starts all continuous work. Call it after `hydrateStore` has resolved. */
+  /** Loads Firebase and starts all continuous work. Call it once the store is hydrated. */
   start: () => Unsubscribe;
   runBackgroundRefresh: () => Promise<void>;
   enqueueWrite: WriteQueue['enqueueWrite'];
@@ -64,10 +62,12 @@ export interface Services extends Pick<Adapters, 'campus' | 'clock'> {
   };
 }
 
+/** Starts reading the saved data at once. That needs neither Firebase nor a network. */
 export function createServices(adapters: Adapters): Services {
   const context = createServiceContext(adapters);
   const { store, persistence, campus, clock } = context;
   const queue = createWriteQueue(context);
+  void persistence.hydrateStore();
 
   function openLink(url: string): void {
     if (parseLink(url) === null) return;
@@ -75,6 +75,7 @@ export function createServices(adapters: Adapters): Services {
   }
 
   function start(): Unsubscribe {
+    store.setState({ isStarted: true });
     return combineSubscriptions([
       startTicker(context),
       startConnectionMonitor(store),
@@ -95,7 +96,6 @@ export function createServices(adapters: Adapters): Services {
     store,
     campus,
     clock,
-    hydrateStore: persistence.hydrateStore,
     start,
     runBackgroundRefresh: () => runBackgroundRefresh(context, queue),
     enqueueWrite: queue.enqueueWrite,

@@ -10,7 +10,7 @@ export function combineSubscriptions(subscriptions: (Unsubscribe | undefined)[])
 export function observeState<Selection>(
   store: AppStore,
   select: (state: AppState) => Selection,
-  listener: (selection: Selection) => void,
+  listener: (selection: Selection, previous: Selection) => void,
 ): Unsubscribe {
   return store.subscribe(select, listener, { equalityFn: shallow, fireImmediately: true });
 }

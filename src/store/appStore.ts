@@ -14,6 +14,8 @@ export interface Toast {
 export interface AppState {
   /** Whether `device` and `account` have been read from storage. */
   isHydrated: boolean;
+  /** False during the first frame, which is drawn from saved data alone. */
+  isStarted: boolean;
   device: DeviceData;
   /** The data of `device.user`. Empty while signed out. */
   account: AccountData;
@@ -32,6 +34,7 @@ export type AppStore = Mutate<StoreApi<AppState>, [['zustand/subscribeWithSelect
 export function createAppStore(now: Instant, timezone: string): AppStore {
   const initialState: AppState = {
     isHydrated: false,
+    isStarted: false,
     device: EMPTY_DEVICE,
     account: EMPTY_ACCOUNT,
     timezone,

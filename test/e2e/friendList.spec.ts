@@ -1,3 +1,5 @@
+import { getPairId } from '../../src/domain/friends';
+import { buildFriendship } from '../unit/support/builders';
 import {
   chooseOption,
   createStudents,
@@ -7,7 +9,15 @@ import {
   openTab,
   tapButton,
 } from './screenHelpers';
-import { createStudent, expect, makeFriends, setPins, test, THREE_CLASSES } from './support';
+import {
+  adminFirestore,
+  createStudent,
+  expect,
+  makeFriends,
+  setPins,
+  test,
+  THREE_CLASSES,
+} from './support';
 
 const [ALGORITHMS] = THREE_CLASSES;
 
@@ -107,6 +117,30 @@ test('"Free now" keeps only free friends', async ({ openDevice }) => {
   await page.getByRole('checkbox', { name: 'Free now' }).click();
 
   await expect(getItems(page, 'friend')).toHaveText([/Zoë/]);
+});
+
+test('a list of 200 friends mounts only the rows near the screen', async ({ openDevice }) => {
+  const ada = await createStudent();
+  const batch = adminFirestore.batch();
+  for (let index = 0; index < 200; index++) {
+    const friendId = `friend${index}`;
+    batch.set(
+      adminFirestore.doc(`friendships/${getPairId(ada.uid, friendId)}`),
+      buildFriendship(ada.uid, friendId),
+    );
+  }
+  await batch.commit();
+  const { page } = await openDevice({ student: ada });
+  await openTab(page, 'Friends');
+  await expect(page.getByText('0 of 200 free')).toBeVisible();
+  await page.mouse.move(200, 400);
+
+  // Small steps move the edge of the render window across a whole row and its spacing.
+  for (let step = 0; step < 20; step++) {
+    await page.mouse.wheel(0, 5);
+    await page.waitForTimeout(200);
+    expect(await getItems(page, 'friend').count()).toBeLessThan(40);
+  }
 });
 
 test('search finds a name without its accents', async ({ openDevice }) => {

@@ -1,5 +1,6 @@
 import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
 import { Failure } from '../../../src/domain/failure';
+import { getPairId } from '../../../src/domain/friends';
 import type { Friendship, FriendshipTarget } from '../../../src/types/friends';
 import type { Profile } from '../../../src/types/profile';
 import type { Instant } from '../../../src/types/time';
@@ -46,7 +47,7 @@ export async function readPair(
   otherId: string,
 ): Promise<Pair | null> {
   const { database } = context;
-  const friendshipReference = database.friendships.doc([callerId, otherId].sort().join('_'));
+  const friendshipReference = database.friendships.doc(getPairId(callerId, otherId));
   const callerProfile = await readVerifiedProfile(database, callerId, transaction);
   const otherProfile = (await transaction.get(database.profiles.doc(otherId))).data();
   if (otherProfile?.idStatus !== 'verified') return null;

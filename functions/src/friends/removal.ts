@@ -1,5 +1,6 @@
 import type { DocumentReference } from 'firebase-admin/firestore';
 import { Failure } from '../../../src/domain/failure';
+import { getOtherMemberId } from '../../../src/domain/friends';
 import type { Friendship, FriendshipTarget } from '../../../src/types/friends';
 import type { Caller } from '../account/caller';
 import type { ServerContext } from '../context';
@@ -50,14 +51,13 @@ async function deleteFriendship(
   await database.firestore.runTransaction(async (transaction) => {
     const friendship = (await transaction.get(reference)).data();
     if (!friendship) return;
-    const { requesterId, addresseeId, state } = friendship;
-    const otherId = requesterId === deletedUid ? addresseeId : requesterId;
+    const otherId = getOtherMemberId(friendship, deletedUid);
     const other = (await transaction.get(database.profiles.doc(otherId))).data();
     const pruneOtherLists = await preparePruning(database, transaction, otherId, deletedUid);
 
     pruneOtherLists();
     transaction.delete(reference);
-    if (other && state === 'accepted') {
+    if (other && friendship.state === 'accepted') {
       transaction.update(database.profiles.doc(otherId), { friendCount: other.friendCount - 1 });
     }
   });

@@ -1,8 +1,9 @@
+import { getPairId } from '../../../src/domain/friends';
 import type { FriendAction } from '../../../src/types/friends';
 import type { Student } from './students';
 
 export function getFriendshipReference(first: Student, second: Student) {
-  return first.server.database.friendships.doc([first.uid, second.uid].sort().join('_'));
+  return first.server.database.friendships.doc(getPairId(first.uid, second.uid));
 }
 
 export async function readFriendship(first: Student, second: Student) {

@@ -31,7 +31,7 @@ describe('with saved data', () => {
 
   test('the timetable is ready before the services start', async () => {
     device.terminate();
-    await device.services.hydrateStore();
+    await advanceTime(0);
     expect(selectPhase(device.getState())).toBe('ready');
     expect(selectSessions(device.getState())).toEqual(device.ada.sessions);
   });
