@@ -75,6 +75,6 @@ export const STATUS_TONES: Record<StatusKind, Tone> = {
 
 /** Returns the same accent for the same `key` on every device. */
 export function getAccentColor(palette: Palette, key: string): HexColor {
-  const codeSum = [...key].reduce((sum, character) => sum + character.charCodeAt(0), 0);
-  return palette.accents[codeSum % palette.accents.length] ?? palette.accents[0];
+  const hash = [...key].reduce((sum, character) => (sum * 31 + character.charCodeAt(0)) >>> 0, 0);
+  return palette.accents[hash % palette.accents.length] ?? palette.accents[0];
 }
