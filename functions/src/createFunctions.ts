@@ -20,7 +20,7 @@ import { rollOutlook } from './timetable/rollOutlook';
 import { forEachVerifiedStudent, runScheduledSync } from './timetable/scheduledSync';
 import { buildSyncCron, SYNCS_PER_SECOND } from './timetable/syncSchedule';
 
-export type { PushSender, ServerAdapters } from './context';
+export type { ServerAdapters } from './context';
 
 interface SyncTask {
   uid: string;

@@ -8,7 +8,11 @@ export function toEpochDay(date: CampusDate): number {
 }
 
 export function fromEpochDay(epochDay: number): CampusDate {
-  return new Date(epochDay * millisecondsInDay).toISOString().slice(0, 10);
+  // Several times as fast as `toISOString`, and every status and feed entry calls it.
+  const date = new Date(epochDay * millisecondsInDay);
+  const month = String(date.getUTCMonth() + 1).padStart(2, '0');
+  const day = String(date.getUTCDate()).padStart(2, '0');
+  return `${String(date.getUTCFullYear()).padStart(4, '0')}-${month}-${day}`;
 }
 
 /** Whether `text` is an existing date in the form `YYYY-MM-DD`. */

@@ -26,7 +26,7 @@ export interface DayPlan {
   timeline: TimelineItem[];
 }
 
-export interface PlanTotals {
+interface PlanTotals {
   classCount: number;
   classMinutes: number;
   freeMinutes: number;

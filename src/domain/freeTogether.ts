@@ -13,7 +13,7 @@ export interface DayOutline {
   gaps: FreeGap[];
 }
 
-export interface FreeTogether {
+interface FreeTogether {
   /** Where both students' gaps overlap. */
   sharedGaps: Interval[];
   /** The other times within opening hours when neither has a class. */

@@ -6,7 +6,7 @@ const MAX_SUGGESTIONS = 4;
 /** A suggestion for today starts at the next multiple of this, at the earliest. */
 const START_ROUNDING_MINUTES = 5;
 
-export interface SuggestionQuery {
+interface SuggestionQuery {
   /** The student who is searching. Every suggestion includes them. */
   organizerId: string;
   durationMinutes: number;

@@ -5,7 +5,7 @@ import type { GroupWrite, PinWrite, Write } from '../types/writes';
 import { Failure } from './failure';
 
 /** The account data that a queued write changes before the server confirms it. */
-export type EditableData = Pick<AccountData, 'profile' | 'override' | 'pinnedIds' | 'groups'>;
+type EditableData = Pick<AccountData, 'profile' | 'override' | 'pinnedIds' | 'groups'>;
 
 export function applyPinWrite(pinnedIds: string[], write: PinWrite): string[] {
   const isPinned = pinnedIds.includes(write.friendId);

@@ -80,7 +80,7 @@ export function DayPicker({ selectedDate, countClasses, onSelect }: Props): Reac
           label="Previous week"
           onPress={() => onSelect(addDays(selectedDate, -7))}
         />
-        <Typography variant="bodyStrong" centered>
+        <Typography compact variant="bodyStrong" centered>
           {formatDateRange(week)}
         </Typography>
         <IconButton

@@ -15,7 +15,7 @@ export const CAMPUS_FILE = {
 };
 export const CAMPUS = parseCampusSettings(CAMPUS_FILE);
 
-export function parseMinute(time) {
+function parseMinute(time) {
   const [hours, minutes] = time.split(':').map(Number);
   return hours * 60 + minutes;
 }
