@@ -1,6 +1,8 @@
 import type { Friend, FriendAction, FriendRequest, Friendship } from '../types/friends';
 import type { Write } from '../types/writes';
 
+const DIRECTION_ORDER = { incoming: 0, outgoing: 1 };
+
 /** Returns the id of the one friendship document that two students can have. */
 export function getPairId(firstUid: string, secondUid: string): string {
   return [firstUid, secondUid].sort().join('_');
@@ -60,7 +62,7 @@ export function listFriends(
   );
 }
 
-/** Returns the pending requests in both directions, newest first. */
+/** Returns the pending requests: incoming before outgoing, then newest first. */
 export function listRequests(
   uid: string,
   friendships: readonly Friendship[],
@@ -81,5 +83,9 @@ export function listRequests(
         pendingAction: findPendingAction(queue, friendship.id),
       };
     })
-    .sort((left, right) => right.createdAt - left.createdAt);
+    .sort(
+      (left, right) =>
+        DIRECTION_ORDER[left.direction] - DIRECTION_ORDER[right.direction] ||
+        right.createdAt - left.createdAt,
+    );
 }

@@ -92,7 +92,7 @@ for (const options of DEVICES) {
         student: await createBusyStudent(),
       });
       await openTab(page, 'Friends');
-      await auditScreen(page, 'friends', 'Sent requests');
+      await auditScreen(page, 'friends', 'Request sent');
       await auditSubscreen(page, 'My QR', 'my-qr', 'Regenerate');
       await auditSubscreen(page, 'Scan', 'scan', 'point the camera');
       await auditSubscreen(page, 'Add by ID', 'add-by-id', 'Send request');

@@ -21,7 +21,6 @@ export function FriendList(props: FlatListProps<Friend>): ReactNode {
       keyboardDismissMode="on-drag"
       ItemSeparatorComponent={RowSeparator}
       ListHeaderComponentStyle={styles.header}
-      ListFooterComponentStyle={styles.footer}
       contentContainerStyle={styles.content}
       {...props}
     />
@@ -32,5 +31,4 @@ const styles = StyleSheet.create({
   content: { padding: PAGE_MARGIN, paddingTop: SPACING.xs },
   header: { paddingBottom: SPACING.sm },
   separator: { height: SPACING.sm },
-  footer: { paddingTop: SPACING.sm },
 });

@@ -88,11 +88,11 @@ function RequestCard({ request }: { request: FriendRequest }): ReactNode {
   );
 }
 
-export function RequestList({ direction }: Pick<FriendRequest, 'direction'>): ReactNode {
-  const requests = useRequests().filter((request) => request.direction === direction);
+export function RequestList(): ReactNode {
+  const requests = useRequests();
   if (requests.length === 0) return null;
   return (
-    <Section title={direction === 'incoming' ? 'Requests' : 'Sent requests'}>
+    <Section title="Requests">
       <Collapsible>
         {requests.map((request) => (
           <RequestCard key={request.friendshipId} request={request} />

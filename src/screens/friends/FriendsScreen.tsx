@@ -59,7 +59,7 @@ export default function FriendsScreen(): ReactNode {
   const header = (
     <Column gap="sm">
       <OfflineNotice text="You're offline. Statuses are worked out from saved timetables." />
-      <RequestList direction="incoming" />
+      <RequestList />
       {hasFriends && (
         <>
           <Button
@@ -94,7 +94,6 @@ export default function FriendsScreen(): ReactNode {
         ListEmptyComponent={
           <EmptyFriendList isFiltered={hasFriends} onClearFilters={clearFilters} />
         }
-        ListFooterComponent={<RequestList direction="outgoing" />}
       />
     </Screen>
   );
