@@ -7,6 +7,7 @@ import type { StackRoutes } from '../types/routes';
 import { LAZY_SCREENS } from './lazyScreens';
 import { MainTabs } from './MainTabs';
 import { renderScreenLayout } from './screenLayout';
+import { usePendingLink } from './usePendingLink';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
@@ -42,6 +43,7 @@ export function AppStack(): ReactNode {
   const phase = useAccountPhase();
   const step = useAppStore(({ account }) => account.onboarding?.step);
   const animation = useReducedMotion() ? 'none' : 'default';
+  usePendingLink();
 
   return (
     <Stack.Navigator

@@ -13,7 +13,6 @@ import { TEXT_STYLES } from '../theme/tokens';
 import type { TabRoutes } from '../types/routes';
 import { LAZY_SCREENS } from './lazyScreens';
 import { renderScreenLayout } from './screenLayout';
-import { usePendingLink } from './usePendingLink';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
@@ -29,7 +28,6 @@ export function MainTabs(): ReactNode {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const requestCount = useUnansweredRequestCount();
-  usePendingLink();
 
   const getTabOptions = (name: keyof TabRoutes): BottomTabNavigationOptions => ({
     headerShown: false,

@@ -1,5 +1,7 @@
+import { StackActions } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { parseLink } from '../domain/links';
+import { useAccountPhase } from '../hooks/useAccount';
 import { useAppStore, useServices } from '../hooks/useServices';
 import { useStackNavigation, type StackNavigation } from '../hooks/useStackNavigation';
 import type { AppLink } from '../types/links';
@@ -7,7 +9,8 @@ import type { StackRoutes } from '../types/routes';
 
 /** Opens `link` with its tab underneath, so that Back leads there even from a cold start. */
 function navigateToLink(navigation: StackNavigation, link: AppLink): void {
-  const showTab = (tab: StackRoutes['Tabs']): void => navigation.popTo('Tabs', tab);
+  const showTab = (tab: StackRoutes['Tabs']): void =>
+    navigation.dispatch(StackActions.popTo('Tabs', tab));
 
   switch (link.type) {
     case 'today':
@@ -25,11 +28,15 @@ function navigateToLink(navigation: StackNavigation, link: AppLink): void {
   }
 }
 
-/** A link waits in the store until the tabs mount, so it survives sign-in, onboarding and a restart. */
+/**
+ * Opens the stored link once the student is onboarded. Call it above the navigator: a navigator
+ * discards any action that its screens dispatch while it mounts.
+ */
 export function usePendingLink(): void {
   const navigation = useStackNavigation();
   const { links } = useServices();
-  const pendingLink = useAppStore(({ device }) => device.pendingLink);
+  const isAccountReady = useAccountPhase() === 'ready';
+  const pendingLink = useAppStore(({ device }) => (isAccountReady ? device.pendingLink : null));
 
   useEffect(() => {
     if (pendingLink === null) return;

@@ -36,9 +36,8 @@ async function launchApp(adapterOverrides = {}) {
     ...adapterOverrides,
   });
   render(<App services={services} />);
-  // Once for the saved data, and once for the services that start after the first frame.
-  await advanceTime();
-  await advanceTime();
+  // One step each for the saved data, the services, the navigators and the first screen's requests.
+  for (let step = 0; step < 4; step++) await advanceTime();
 }
 
 async function tapButton(name) {
