@@ -1,6 +1,6 @@
 import type { Backend } from '../repositories/backend';
 import type { LiveQuery } from '../repositories/liveQuery';
-import { updateAccount } from '../store/appStore';
+import { updateAccount, type AppState } from '../store/appStore';
 import { selectPinnedFriends } from '../store/friendSelectors';
 import { selectUid } from '../store/selectors';
 import type { Unsubscribe } from '../types/subscriptions';
@@ -56,6 +56,15 @@ function watchAccount(context: ServiceContext, backend: Backend, uid: string): U
   ]);
 }
 
+/**
+ * Listeners restart once verification has created the account's documents. A listener on an absent
+ * document discards its creation if a later snapshot arrives first, as it can from the emulator.
+ */
+function selectListenerKey(state: AppState): { uid: string | null; isUnverified: boolean } {
+  const step = state.account.onboarding?.step;
+  return { uid: selectUid(state), isUnverified: step === 'name' || step === 'studentId' };
+}
+
 /** Keeps the signed-in account's data live, and ends the Firebase session after a sign-out. */
 export function startAccountListeners(context: ServiceContext): Unsubscribe {
   const { store } = context;
@@ -72,7 +81,9 @@ export function startAccountListeners(context: ServiceContext): Unsubscribe {
   const started = context
     .loadBackend()
     .then((backend) => {
-      stopObserving = observeState(store, selectUid, (uid) => switchAccount(backend, uid));
+      stopObserving = observeState(store, selectListenerKey, ({ uid }) =>
+        switchAccount(backend, uid),
+      );
     })
     .catch(logFailure);
 

@@ -75,6 +75,8 @@ async function linkStudentId(
         qrToken: createQrToken(),
       });
       transaction.set(database.presence.doc(uid), buildInitialPresence(profile));
+      transaction.set(database.pins.doc(uid), { friendIds: [] });
+      transaction.set(database.groups.doc(uid), { groups: [] });
       if (feedLink !== null) transaction.set(database.feedLinks.doc(uid), { url: feedLink });
     });
     return true;
