@@ -7,4 +7,7 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
+// Metro's default leaves one of two cores idle.
+config.maxWorkers = Math.max(config.maxWorkers, 2);
+
 module.exports = config;

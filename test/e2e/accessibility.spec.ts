@@ -74,7 +74,8 @@ for (const options of DEVICES) {
         ...options,
         student: await createBusyStudent(),
       });
-      await auditScreen(page, 'today', '1 friend free');
+      await getButton(page, '1 friend free').first().waitFor();
+      await auditScreen(page, 'today', 'Your day');
       await getButton(page, '1 friend free').first().click();
       await auditScreen(page, 'gap-companions', 'Free with you');
       await tapDialogButton(page, 'Close');

@@ -6,6 +6,7 @@ import { adminFirestore } from '../../../dev/backend/admin';
 import { COLLECTIONS } from '../../../src/constants/collections';
 import { parseTestTime } from '../../support/time';
 import { DEVICE_DEFAULTS } from './browser';
+import { trackFirestoreStreams } from './firestoreStreams';
 import { createNetworkControl } from './network';
 import { watchViolations } from './violations';
 
@@ -112,11 +113,12 @@ export async function createDevice(
     ...contextOptions,
   });
   const page = await context.newPage();
+  const endFirestoreStreams = trackFirestoreStreams(page);
   const { wasNetworkInterrupted, ...networkControl } = await createNetworkControl(page);
 
   return {
     page,
-    close: () => context.close(),
+    close: () => context.close().then(endFirestoreStreams),
     ...networkControl,
     ...(await watchViolations(page, wasNetworkInterrupted)),
     ...createAppControl(page),
