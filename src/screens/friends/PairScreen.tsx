@@ -29,8 +29,9 @@ export default function PairScreen({ route, navigation }: StackScreenProps<'Pair
         onClose={closeSheet}
         backgroundComponent={null}
         handleComponent={null}
+        style={[styles.sheet, { backgroundColor: palette.card }]}
       >
-        <BottomSheetScrollView style={[styles.sheet, { backgroundColor: palette.card }]}>
+        <BottomSheetScrollView>
           <Column
             gap="md"
             role="dialog"
