@@ -1,5 +1,12 @@
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
-import type { CampusDate, CampusTime, Instant, Interval, MinuteOfDay } from '../types/time';
+import type {
+  CampusDate,
+  CampusTime,
+  Instant,
+  Interval,
+  MinuteOfDay,
+  WallTime,
+} from '../types/time';
 import { fromEpochDay } from './calendar';
 
 // All time zone conversion is in this module. It needs only Intl.DateTimeFormat, which Hermes has.
@@ -86,14 +93,17 @@ export function toCampusTime(instant: Instant, timezone: string): CampusTime {
  * Converts a wall-clock time to an instant. As in RFC 5545, a repeated time means its first
  * occurrence, and a skipped time uses the offset from before the transition.
  */
-export function toInstant(date: CampusDate, minute: MinuteOfDay, timezone: string): Instant {
-  const wallTime = Date.parse(date) + minute * millisecondsInMinute;
+export function resolveWallTime(wallTime: WallTime, timezone: string): Instant {
   const offsetBefore = getOffset(wallTime - millisecondsInDay, timezone);
   const offsetAfter = getOffset(wallTime + millisecondsInDay, timezone);
   const offset = [offsetBefore, offsetAfter].find(
     (candidate) => getOffset(wallTime - candidate, timezone) === candidate,
   );
   return wallTime - (offset ?? offsetBefore);
+}
+
+export function toInstant(date: CampusDate, minute: MinuteOfDay, timezone: string): Instant {
+  return resolveWallTime(Date.parse(date) + minute * millisecondsInMinute, timezone);
 }
 
 /** Converts an interval of `MinuteOfDay` on `date` to an interval of instants. */

@@ -1,6 +1,9 @@
 /** Milliseconds since the Unix epoch. */
 export type Instant = number;
 
+/** A wall-clock date and time in any zone, as the `Instant` at which a UTC clock shows it. */
+export type WallTime = number;
+
 /** A calendar date in the campus time zone, as `YYYY-MM-DD`. Sorts chronologically. */
 export type CampusDate = string;
 

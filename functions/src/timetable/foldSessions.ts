@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { daysInWeek } from 'date-fns/constants';
 import { getWeekday, toEpochDay } from '../../../src/domain/calendar';
 import type { CampusDate } from '../../../src/types/time';
@@ -42,10 +42,8 @@ function findWeeklyRuns(classes: readonly DatedClass[]): WeeklyRun[] {
 
 /** Omits room and lecturer, so that a change to either keeps the id. `date` implies the weekday. */
 function hashIdentity({ courseCode, title, kind, start, end, date }: DatedClass): string {
-  return createHash('sha256')
-    .update(JSON.stringify([courseCode, title, kind, start, end, date]))
-    .digest('hex')
-    .slice(0, HASH_LENGTH);
+  const identity = JSON.stringify([courseCode, title, kind, start, end, date]);
+  return hash('sha256', identity).slice(0, HASH_LENGTH);
 }
 
 function toSession({ firstClass, lastDate: validTo }: WeeklyRun, externalId: string): Session {
@@ -78,9 +76,9 @@ export function foldSessions(classes: readonly DatedClass[]): Session[] {
   // Parallel classes can share a hash, so the id ends with an index among those that do.
   const countsByHash = new Map<string, number>();
   return runs.map((run) => {
-    const hash = hashIdentity(run.firstClass);
-    const index = countsByHash.get(hash) ?? 0;
-    countsByHash.set(hash, index + 1);
-    return toSession(run, `${hash}-${index}`);
+    const identityHash = hashIdentity(run.firstClass);
+    const index = countsByHash.get(identityHash) ?? 0;
+    countsByHash.set(identityHash, index + 1);
+    return toSession(run, `${identityHash}-${index}`);
   });
 }

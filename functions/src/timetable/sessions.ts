@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import isEqual from 'fast-deep-equal';
 import type { Transaction } from 'firebase-admin/firestore';
 import { toCampusTime } from '../../../src/domain/campusTime';
@@ -15,7 +15,7 @@ const MAX_TIMETABLE_BYTES = 4.5 * 1024 * 1024;
 const SESSION_OVERHEAD_BYTES = 400;
 
 function hashText(text: string): string {
-  return createHash('sha256').update(text).digest('hex').slice(0, 32);
+  return hash('sha256', text).slice(0, 32);
 }
 
 /** Relies on `foldSessions`, which orders equal timetables equally. */

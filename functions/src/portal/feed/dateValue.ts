@@ -1,18 +1,13 @@
 import { millisecondsInMinute, minutesInDay, minutesInHour } from 'date-fns/constants';
 import ICAL from 'ical.js';
-import type { Instant, MinuteOfDay } from '../../../../src/types/time';
-
-/** A date (`YYYY-MM-DD`) and a wall-clock time in an unspecified zone. */
-export interface WallTime {
-  date: string;
-  minute: MinuteOfDay;
-}
+import type { Instant, WallTime } from '../../../../src/types/time';
 
 /** A time zone, as the conversion from its wall-clock times to instants. */
 export type Zone = (wallTime: WallTime) => Instant;
 
 /** An iCalendar DATE or DATE-TIME, truncated to the minute. */
-export interface DateValue extends WallTime {
+export interface DateValue {
+  wallTime: WallTime;
   isDateOnly: boolean;
   /** Minutes ahead of UTC. Null for a local time. */
   utcOffset: number | null;
@@ -22,7 +17,7 @@ const MIN_DAYS_IN_MONTH = 28;
 
 // Also accepts the ISO 8601 separators and offsets that some producers write.
 const DATE_VALUE =
-  /^(\d{4})-?(0[1-9]|1[0-2])-?(0[1-9]|[12]\d|3[01])(?:T(\d\d):?([0-5]\d)(?::?\d\d(?:\.\d+)?)?)?(Z|[+-]\d\d:?\d\d)?$/i;
+  /^(\d{4}-?(?:0[1-9]|1[0-2])-?(?:0[1-9]|[12]\d|3[01]))(?:T(\d\d:?[0-5]\d)(?::?\d\d(?:\.\d+)?)?)?(Z|[+-]\d\d:?\d\d)?$/i;
 
 /** Converts an offset such as `+0530`, `-05:00` or `+1` to minutes. Returns null if invalid. */
 export function parseUtcOffset(text: string): number | null {
@@ -40,22 +35,25 @@ function isExistingDay(year: number, month: number, day: number): boolean {
 export function parseDateValue(text: string): DateValue | null {
   const match = DATE_VALUE.exec(text.trim());
   if (!match) return null;
-  const [, year, month, day, hours, minutes, offset] = match;
-  const minute = Number(hours ?? 0) * minutesInHour + Number(minutes ?? 0);
-  if (minute > minutesInDay || !isExistingDay(Number(year), Number(month), Number(day))) {
-    return null;
-  }
+  const [, dateText = '', timeText, offsetText] = match;
+  // As the numbers YYYYMMDD and HHMM, because each conversion from text is slow.
+  const date = Number(dateText.replaceAll('-', ''));
+  const time = Number(timeText?.replace(':', '') ?? 0);
+  const year = Math.floor(date / 10_000);
+  const month = Math.floor(date / 100) % 100;
+  const day = date % 100;
+  const minute = Math.floor(time / 100) * minutesInHour + (time % 100);
+  if (minute > minutesInDay || !isExistingDay(year, month, day)) return null;
   return {
-    date: `${year}-${month}-${day}`,
-    minute,
-    isDateOnly: hours === undefined,
-    utcOffset: offset ? parseUtcOffset(offset) : null,
+    wallTime: Date.UTC(year, month - 1, day, 0, minute),
+    isDateOnly: timeText === undefined,
+    utcOffset: offsetText ? parseUtcOffset(offsetText) : null,
   };
 }
 
 /** Returns the zone that is always `utcOffset` minutes ahead of UTC. */
 export function createFixedZone(utcOffset: number): Zone {
-  return ({ date, minute }) => Date.parse(date) + (minute - utcOffset) * millisecondsInMinute;
+  return (wallTime) => wallTime - utcOffset * millisecondsInMinute;
 }
 
 /** Returns the zone of `value`: its own UTC offset if it has one, otherwise `localZone`. */

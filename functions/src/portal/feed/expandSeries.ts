@@ -1,8 +1,10 @@
-import { addDays, toEpochDay } from '../../../../src/domain/calendar';
+import { millisecondsInDay } from 'date-fns/constants';
+import { addDays, fromEpochDay, toEpochDay } from '../../../../src/domain/calendar';
 import { toCampusTime, toInstant } from '../../../../src/domain/campusTime';
 import type { CampusDate, Instant } from '../../../../src/types/time';
 import { assertFeedLimit } from '../portalLimits';
 import type { ClassFields } from './classFields';
+import { getValueZone } from './dateValue';
 import type { FeedEntry, ZonedTime } from './feedEntry';
 import { findProperty, listProperties } from './parseCalendar';
 import type { RuleExpander } from './recurrenceRule';
@@ -43,7 +45,7 @@ function createTimeMatcher(
   const instants = new Set<Instant>();
   const dates = new Set<CampusDate>();
   for (const { value, instant } of times) {
-    if (value.isDateOnly) dates.add(value.date);
+    if (value.isDateOnly) dates.add(fromEpochDay(value.wallTime / millisecondsInDay));
     else instants.add(instant);
   }
   return (instant) =>
@@ -53,13 +55,15 @@ function createTimeMatcher(
 /** Returns the instances that DTSTART, RRULE, RDATE and EXRULE define. */
 function expandEntry(entry: FeedEntry, options: ExpansionOptions): Instance[] {
   if (!entry.start) return [];
-  const { value: firstTime, zone, instant: firstStart } = entry.start;
+  const firstStart = entry.start.instant;
   const { fields } = entry;
   const duration = entry.duration ?? 0;
   if (!findProperty(entry.event, 'rrule') && entry.listedDates.length === 0) {
     return [{ fields, start: firstStart, duration, isRecurring: false }];
   }
 
+  const firstTime = entry.start.value.wallTime;
+  const zone = getValueZone(entry.start.value, entry.localZone);
   const context = { start: firstTime, zone, localZone: entry.localZone, limit: options.limit };
   const expandRules = (name: 'rrule' | 'exrule'): Instant[][] =>
     listProperties(entry.event, name).map(({ value }) => options.expandRule(value, context));
@@ -71,9 +75,10 @@ function expandEntry(entry: FeedEntry, options: ExpansionOptions): Instance[] {
   for (const start of starts) {
     instancesByStart.set(start, { fields, start, duration, isRecurring: starts.length > 1 });
   }
+  const timeOfDay = firstTime - new Date(firstTime).setUTCHours(0, 0);
   for (const listedDate of entry.listedDates) {
     const { value, instant } = listedDate.start;
-    const start = value.isDateOnly ? zone({ date: value.date, minute: firstTime.minute }) : instant;
+    const start = value.isDateOnly ? zone(value.wallTime + timeOfDay) : instant;
     const listedDuration = listedDate.duration ?? duration;
     instancesByStart.set(start, { fields, start, duration: listedDuration, isRecurring: false });
   }

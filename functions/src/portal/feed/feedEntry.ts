@@ -16,7 +16,6 @@ import type { ZoneResolver } from './timezones';
 /** A date property with its time zone resolved. */
 export interface ZonedTime {
   value: DateValue;
-  zone: Zone;
   instant: Instant;
 }
 
@@ -49,9 +48,7 @@ export interface FeedEntry {
 
 function parseZonedTime(text: string, localZone: Zone): ZonedTime | null {
   const value = parseDateValue(text);
-  if (!value) return null;
-  const zone = getValueZone(value, localZone);
-  return { value, zone, instant: zone(value) };
+  return value && { value, instant: getValueZone(value, localZone)(value.wallTime) };
 }
 
 /** Converts a DURATION value to milliseconds. Returns null if it is invalid. */

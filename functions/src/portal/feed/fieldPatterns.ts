@@ -1,11 +1,12 @@
 import * as v from 'valibot';
 import { regExpSourceSchema } from '../../../../src/domain/settingsFile';
 import defaults from './defaultPatterns.json';
+import type { SourceText } from './sourceText';
 
 const TEXT_SOURCES = ['summary', 'location', 'description', 'categories', 'organizer'] as const;
 
 /** The text properties of a feed entry that patterns can search. */
-export type EntryText = Record<(typeof TEXT_SOURCES)[number], string>;
+export type EntryText = Record<(typeof TEXT_SOURCES)[number], SourceText>;
 
 const matcherSchema = v.strictObject({
   sources: v.pipe(v.array(v.picklist(TEXT_SOURCES)), v.nonEmpty('Must list at least one source')),

@@ -1,9 +1,10 @@
 import type { DatedClass } from '../../../../src/types/timetable';
 import { groupBy } from '../groupBy';
 import { MAX_FIELD_LENGTHS } from '../portalLimits';
-import { formatField, VALUE_SEPARATOR, type ClassFields } from './classFields';
+import type { ClassFields } from './classFields';
 import { listRoomsOn } from './datedRooms';
 import type { DaySegment } from './daySegments';
+import { formatField, VALUE_SEPARATOR } from './fieldText';
 
 /** One feed entry on one date. A class in several rooms has one listing per room. */
 export interface Listing {

@@ -32,6 +32,7 @@ const PROPERTY_NAMES = [
 type PropertyName = (typeof PROPERTY_NAMES)[number];
 
 export interface Property {
+  name: PropertyName;
   parameters: { tzid?: string; range?: string; cn?: string };
   /** As written in the feed. Pass a text value through `unescapeText`. */
   value: string;
@@ -40,12 +41,16 @@ export interface Property {
 export interface Component {
   /** In upper case, such as VEVENT. */
   name: string;
-  properties: Partial<Record<PropertyName, Property[]>>;
+  /** In feed order. */
+  properties: Property[];
   children: Component[];
 }
 
-/** The part of a content line before its value, in jCal form (RFC 7265). */
-type LineHead = [name: PropertyName, parameters: Property['parameters']];
+/** The part of a content line before its value. */
+type LineHead = Omit<Property, 'value'>;
+
+/** A property in jCal form (RFC 7265). */
+type JcalProperty = [name: string, parameters: Property['parameters'], type: string, value: string];
 
 const BOUNDARY_LINE = String.raw`(?:(begin)|end): *([\w-]*)`;
 const PARAMETERS = String.raw`;[^":\r\n]*(?:"[^"\r\n]*"[^":\r\n]*){0,20}`;
@@ -60,19 +65,23 @@ function decodeLines(body: Buffer): string {
 
 function parseLineHead(headText: string): LineHead {
   assertFeedLimit('parameterLength', headText.length);
+  const [nameText] = headText.toLowerCase().split(/[;:]/, 1);
+  // The constant compares by identity, which is much faster than a substring of the feed.
+  const name = PROPERTY_NAMES.find((knownName) => knownName === nameText) as PropertyName;
   try {
     // An empty design set stops ical.js from interpreting the absent value.
     const designSet = { value: {}, param: {}, property: {}, propertyGroups: false };
-    return ICAL.parse.property(headText, designSet) as LineHead;
+    const [, parameters] = ICAL.parse.property(headText, designSet) as JcalProperty;
+    return { name, parameters };
   } catch {
-    const [name] = headText.split(';', 1);
-    throw new PortalError('feed_malformed', `A ${name} property has invalid parameters.`);
+    const message = `A ${name.toUpperCase()} property has invalid parameters.`;
+    throw new PortalError('feed_malformed', message);
   }
 }
 
 export function unescapeText(value: string): string {
   if (!value.includes('\\')) return value;
-  const [, , , text] = ICAL.parse.property(`SUMMARY:${value}`) as [...LineHead, string, string];
+  const [, , , text] = ICAL.parse.property(`SUMMARY:${value}`) as JcalProperty;
   return text;
 }
 
@@ -85,32 +94,32 @@ function createPropertyAppender(): (component: Component, headText: string, valu
   return ({ properties }, headText, value) => {
     // Producers write a blank property for an empty list or an unset field.
     if (value === '') return;
-    const [name, parameters] = getOrCompute(headsByText, headText, parseLineHead);
+    const { name, parameters } = getOrCompute(headsByText, headText, parseLineHead);
     if (name === 'rdate' || name === 'exdate') {
       listedDateCount += value.split(',').length;
       assertFeedLimit('listedDates', listedDateCount);
     }
     propertyCount += 1;
     assertFeedLimit('properties', propertyCount);
-
-    const sameNameProperties = properties[name];
-    if (sameNameProperties) sameNameProperties.push({ parameters, value });
-    else properties[name] = [{ parameters, value }];
+    properties.push({ name, parameters, value });
   };
 }
 
 function parseComponents(text: string): Component[] {
   const appendProperty = createPropertyAppender();
-  const root: Component = { name: '', properties: {}, children: [] };
+  const root: Component = { name: '', properties: [], children: [] };
   const ancestors: Component[] = [];
   let current = root;
   let componentCount = 0;
 
-  for (const [, beginKeyword, name = '', headText, value = ''] of text.matchAll(RELEVANT_LINE)) {
+  // `matchAll` and array destructuring would allocate iterator objects for every line.
+  const lines = new RegExp(RELEVANT_LINE);
+  for (let match = lines.exec(text); match; match = lines.exec(text)) {
+    const { 1: beginKeyword, 2: name = '', 3: headText, 4: value = '' } = match;
     if (headText) {
       appendProperty(current, headText, value.trim());
     } else if (beginKeyword) {
-      const child: Component = { name: name.toUpperCase(), properties: {}, children: [] };
+      const child: Component = { name: name.toUpperCase(), properties: [], children: [] };
       current.children.push(child);
       ancestors.push(current);
       current = child;
@@ -119,12 +128,15 @@ function parseComponents(text: string): Component[] {
       assertFeedLimit('depth', ancestors.length);
     } else if (name.toUpperCase() === current.name) {
       current = ancestors.pop() ?? root;
+    } else if (lines.lastIndex === text.length && current.name.startsWith(name.toUpperCase())) {
+      throw new PortalError('feed_truncated', 'The feed ends inside an END line.');
     } else {
       throw new PortalError('feed_malformed', 'An END line does not match its BEGIN line.');
     }
   }
 
-  if (current !== root) throw new PortalError('feed_truncated', 'A component has no END line.');
+  if (current !== root)
+    throw new PortalError('feed_truncated', 'The feed ends before END:VCALENDAR.');
   return root.children;
 }
 
@@ -137,9 +149,6 @@ export function parseCalendar(body: Buffer): Component[] {
     const message = 'The feed is not UTF-8 text that starts with BEGIN:VCALENDAR.';
     throw new PortalError('feed_not_calendar', message);
   }
-  if (!/^END: *VCALENDAR/im.test(text)) {
-    throw new PortalError('feed_truncated', 'The feed ends before END:VCALENDAR.');
-  }
 
   const calendars = parseComponents(text);
   if (calendars.some(({ name }) => name !== 'VCALENDAR')) {
@@ -149,11 +158,11 @@ export function parseCalendar(body: Buffer): Component[] {
 }
 
 export function findProperty(component: Component, name: PropertyName): Property | undefined {
-  return component.properties[name]?.[0];
+  return component.properties.find((property) => property.name === name);
 }
 
 export function listProperties(component: Component, name: PropertyName): Property[] {
-  return component.properties[name] ?? [];
+  return component.properties.filter((property) => property.name === name);
 }
 
 /** Returns the value of the first property called `name`, or an empty string. */

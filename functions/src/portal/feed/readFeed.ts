@@ -9,13 +9,13 @@ import { PortalError } from '../portalError';
 import { assertFeedLimit } from '../portalLimits';
 import { createFieldReader } from './classFields';
 import { isDayOrLonger, splitAtMidnight } from './daySegments';
-import { expandSeries, type ExpansionOptions, type Instance } from './expandSeries';
+import { expandSeries, type Instance } from './expandSeries';
 import { readEntry, type FeedEntry } from './feedEntry';
 import type { FieldPatterns } from './fieldPatterns';
 import { parseCalendar } from './parseCalendar';
 import { mergeRooms, type Listing } from './mergeRooms';
 import { createRuleExpander } from './recurrenceRule';
-import { groupSeries, type Series } from './series';
+import { iterateSeries, type Series } from './series';
 import { createZoneResolver } from './timezones';
 
 export interface FeedOptions {
@@ -50,6 +50,11 @@ export interface FeedReport {
   unknownTimezones: string[];
 }
 
+interface Accumulator {
+  listings: Listing[];
+  skipped: SkippedEntry[];
+}
+
 function checkDuration(start: Instant, duration: number, timezone: string): SkipReason | null {
   if (duration < millisecondsInMinute) return 'no_duration';
   return isDayOrLonger(start, duration, timezone) ? 'all_day' : null;
@@ -68,32 +73,20 @@ function toSkippedEntry({ fields, start }: FeedEntry, reason: SkipReason): Skipp
   return { reason, summary: fields.summary, start: start?.instant ?? null };
 }
 
-function listInstances(
-  seriesList: readonly Series[],
-  options: ExpansionOptions,
-): { instances: Instance[]; skipped: SkippedEntry[] } {
-  const instances: Instance[] = [];
-  const skipped: SkippedEntry[] = [];
-
-  for (const series of seriesList) {
-    for (const instance of expandSeries(series, options)) instances.push(instance);
-    for (const entry of series.superseded) skipped.push(toSkippedEntry(entry, 'superseded'));
-    for (const entry of series.masters.concat(series.overrides)) {
-      const reason = checkEntry(entry, options.timezone);
-      if (reason) skipped.push(toSkippedEntry(entry, reason));
-    }
+function appendSkippedEntries({ skipped }: Accumulator, series: Series, timezone: string): void {
+  for (const entry of series.superseded) skipped.push(toSkippedEntry(entry, 'superseded'));
+  for (const entry of series.masters.concat(series.overrides)) {
+    const reason = checkEntry(entry, timezone);
+    if (reason) skipped.push(toSkippedEntry(entry, reason));
   }
-  return { instances, skipped };
 }
 
 /** Converts instances to campus dates, and applies the date range and the closures. */
-function placeInstances(
+function appendInstances(
+  { listings, skipped }: Accumulator,
   instances: readonly Instance[],
   { timezone, closures, range }: FeedOptions,
-): { listings: Listing[]; skipped: SkippedEntry[] } {
-  const listings: Listing[] = [];
-  const skipped: SkippedEntry[] = [];
-
+): void {
   for (const { fields, start, duration, isRecurring } of instances) {
     const { summary } = fields;
     // An RDATE period has a duration of its own, which `checkEntry` has not seen.
@@ -112,7 +105,6 @@ function placeInstances(
       }
     }
   }
-  return { listings, skipped };
 }
 
 /** Reads an iCalendar feed into the classes in `options.range`. Throws a `PortalError`. */
@@ -132,19 +124,15 @@ export function readFeed(body: Buffer, options: FeedOptions): FeedReport {
     throw new PortalError('feed_malformed', 'No VEVENT has a valid DTSTART and DTEND.');
   }
 
-  const { instances, skipped: skippedEntries } = listInstances(groupSeries(entries, readFields), {
-    timezone,
-    expandRule,
-    limit,
-    isClass: (entry) => checkEntry(entry, timezone) === null,
-  });
-  const { listings, skipped: skippedInstances } = placeInstances(instances, options);
-  const classes = mergeRooms(listings);
+  const isClass = (entry: FeedEntry): boolean => checkEntry(entry, timezone) === null;
+  const expansionOptions = { timezone, expandRule, limit, isClass };
+  const accumulator: Accumulator = { listings: [], skipped: [] };
+  for (const series of iterateSeries(entries, readFields)) {
+    appendSkippedEntries(accumulator, series, timezone);
+    appendInstances(accumulator, expandSeries(series, expansionOptions), options);
+  }
+  const classes = mergeRooms(accumulator.listings);
   assertFeedLimit('classes', classes.length);
 
-  return {
-    classes,
-    skipped: [...skippedEntries, ...skippedInstances],
-    unknownTimezones: zones.listUnknownTzids(),
-  };
+  return { classes, skipped: accumulator.skipped, unknownTimezones: zones.listUnknownTzids() };
 }

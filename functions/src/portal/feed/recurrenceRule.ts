@@ -1,9 +1,9 @@
-import { minutesInDay, minutesInHour } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import ICAL from 'ical.js';
-import type { Instant } from '../../../../src/types/time';
+import type { Instant, WallTime } from '../../../../src/types/time';
 import { PortalError } from '../portalError';
 import { assertFeedLimit } from '../portalLimits';
-import { getValueZone, parseDateValue, type WallTime, type Zone } from './dateValue';
+import { getValueZone, parseDateValue, type Zone } from './dateValue';
 
 // ical.js searches without bound for a date that passes a rule's filters, and compares a local
 // UNTIL in the wrong zone. So it only generates candidates here, each in bounded time, and this
@@ -82,8 +82,8 @@ function parseUntil(untilPart: string | undefined, localZone: Zone): Instant {
   if (untilPart === undefined) return Infinity;
   const until = parseDateValue(untilPart.replace('UNTIL=', ''));
   if (!until) throw createRuleError('has an invalid UNTIL');
-  if (until.isDateOnly) return localZone({ date: until.date, minute: minutesInDay - 1 });
-  return getValueZone(until, localZone)(until);
+  if (until.isDateOnly) return localZone(until.wallTime + millisecondsInDay - millisecondsInMinute);
+  return getValueZone(until, localZone)(until.wallTime);
 }
 
 function parseRule(ruleText: string, localZone: Zone): { rule: Recur; until: Instant } {
@@ -129,8 +129,9 @@ function* iterateCandidates(
   { filterParts }: Frequency,
   { start, limit }: RuleContext,
 ): Generator<Time> {
-  const startTime = ICAL.Time.fromDateTimeString(`${start.date}T00:00:00`);
-  startTime.adjust(0, 0, start.minute, 0);
+  const startTime = ICAL.Time.fromDateTimeString(
+    new Date(start).toISOString().replace('.000Z', ''),
+  );
   const lastYear = Math.max(startTime.year, new Date(limit).getUTCFullYear()) + SEARCH_YEARS;
 
   const candidateRule = rule.clone();
@@ -147,8 +148,8 @@ function* iterateCandidates(
   }
 }
 
-function toWallTime(time: Time): WallTime {
-  return { date: time.toString().slice(0, 10), minute: time.hour * minutesInHour + time.minute };
+function toWallTime({ year, month, day, hour, minute }: Time): WallTime {
+  return Date.UTC(year, month - 1, day, hour, minute);
 }
 
 /** Creates the expander for one feed. All its calls share the `recurrenceSteps` limit. */

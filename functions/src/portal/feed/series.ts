@@ -21,8 +21,7 @@ function inheritFromMaster(
   const { event } = override;
   const duration = override.duration ?? master.duration;
   if (findProperty(event, 'summary')) return { ...override, duration };
-  const properties = { ...master.event.properties, ...event.properties };
-  return { ...override, duration, fields: readFields({ ...event, properties }) };
+  return { ...override, duration, fields: readFields(event, master.fields.text) };
 }
 
 function buildSeries(entries: FeedEntry[], readFields: FieldReader): Series {
@@ -50,7 +49,11 @@ function buildSeries(entries: FeedEntry[], readFields: FieldReader): Series {
 }
 
 /** Groups `entries` by UID. An entry without a UID is a series of its own. */
-export function groupSeries(entries: readonly FeedEntry[], readFields: FieldReader): Series[] {
-  const groups = groupBy(entries, (entry) => entry.uid || entry);
-  return [...groups.values()].map((group) => buildSeries(group, readFields));
+export function* iterateSeries(
+  entries: readonly FeedEntry[],
+  readFields: FieldReader,
+): Generator<Series> {
+  for (const group of groupBy(entries, (entry) => entry.uid || entry).values()) {
+    yield buildSeries(group, readFields);
+  }
 }

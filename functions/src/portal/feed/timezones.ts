@@ -1,7 +1,7 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { findIana } from 'windows-iana';
-import { isTimezone, toInstant } from '../../../../src/domain/campusTime';
-import type { Instant } from '../../../../src/types/time';
+import { isTimezone, resolveWallTime } from '../../../../src/domain/campusTime';
+import type { Instant, WallTime } from '../../../../src/types/time';
 import { getOrCompute } from '../getOrCompute';
 import { assertFeedLimit } from '../portalLimits';
 import { createFixedZone, parseDateValue, parseUtcOffset, type Zone } from './dateValue';
@@ -25,8 +25,8 @@ interface ZoneResolverOptions {
 }
 
 interface Transition {
-  /** The first wall-clock time to which `zoneAfter` applies, as a `toWallTimestamp` value. */
-  wallTimestamp: number;
+  /** The first wall-clock time to which `zoneAfter` applies. */
+  startsAt: WallTime;
   zoneBefore: Zone;
   zoneAfter: Zone;
 }
@@ -37,11 +37,8 @@ const DEFAULT_TERRITORY = '001';
 /** Intl accepts these, but reads BST as Bangladesh, and EST as having no daylight saving. */
 const AMBIGUOUS_ABBREVIATION = /^(?!GMT|[CEW]ET)[A-Z]{2,3}T$/i;
 
-/** Maps wall-clock times to numbers that sort in the same order. */
-const toWallTimestamp = createFixedZone(0);
-
 function createIanaZone(timezone: string): Zone {
-  return ({ date, minute }) => toInstant(date, minute, timezone);
+  return (wallTime) => resolveWallTime(wallTime, timezone);
 }
 
 /** Resolves a Windows name, or an IANA `Area/City` with any prefix such as `/mozilla.org/1/`. */
@@ -75,18 +72,26 @@ function listTransitions(observance: Component, options: ZoneResolverOptions): T
 
   const zoneBefore = createFixedZone(offsetBefore);
   const zoneAfter = createFixedZone(offsetAfter);
-  const context = { start, zone: zoneBefore, localZone: zoneBefore, limit: options.limit };
+  const context = {
+    start: start.wallTime,
+    zone: zoneBefore,
+    localZone: zoneBefore,
+    limit: options.limit,
+  };
   const ruleInstants = listProperties(observance, 'rrule').flatMap(({ value }) =>
     options.expandRule(value, context),
   );
   const listedDates = listProperties(observance, 'rdate')
     .flatMap(({ value }) => value.split(','))
     .flatMap((text) => parseDateValue(text) ?? []);
-  const instants = [...ruleInstants, ...[start, ...listedDates].map(zoneBefore)];
+  const instants = [
+    ...ruleInstants,
+    ...[start, ...listedDates].map(({ wallTime }) => zoneBefore(wallTime)),
+  ];
   // A skipped or repeated time uses the offset from before the transition (RFC 5545).
   const wallOffset = Math.max(offsetBefore, offsetAfter) * millisecondsInMinute;
   return instants.map((instant) => ({
-    wallTimestamp: instant + wallOffset,
+    startsAt: instant + wallOffset,
     zoneBefore,
     zoneAfter,
   }));
@@ -99,14 +104,13 @@ function findDefinedZone(tzid: string, options: ZoneResolverOptions): Zone | nul
   );
   const transitions = (definition?.children ?? [])
     .flatMap((observance) => listTransitions(observance, options))
-    .sort((left, right) => left.wallTimestamp - right.wallTimestamp);
+    .sort((left, right) => left.startsAt - right.startsAt);
   const [firstTransition] = transitions;
   if (!firstTransition) return null;
   assertFeedLimit('zoneTransitions', transitions.length);
 
   return (wallTime) => {
-    const timestamp = toWallTimestamp(wallTime);
-    const transition = transitions.findLast(({ wallTimestamp }) => wallTimestamp <= timestamp);
+    const transition = transitions.findLast(({ startsAt }) => startsAt <= wallTime);
     return (transition?.zoneAfter ?? firstTransition.zoneBefore)(wallTime);
   };
 }
