@@ -2,7 +2,7 @@ import type { CampusSettings } from '../../../src/types/campus';
 import type { DateRange } from '../../../src/types/time';
 import type { DatedClass } from '../../../src/types/timetable';
 import { downloadBody } from './download';
-import { parseCalendar } from './feed/parseCalendar';
+import { iterateComponents } from './feed/parseCalendar';
 import { readFeed } from './feed/readFeed';
 import { parseFeedLink } from './feedLink';
 import { findPerson, type StudentRecord } from './openEducationApi';
@@ -73,7 +73,7 @@ export function createPortal(
   async function hasFeed(studentId: string): Promise<boolean> {
     try {
       // Parsing rejects a login page, which would otherwise confirm every ID.
-      parseCalendar(await downloadFeed({ studentId, feedLink: null }));
+      Array.from(iterateComponents(await downloadFeed({ studentId, feedLink: null })));
       return true;
     } catch (error) {
       if (error instanceof PortalError && error.failureCause === 'feed_not_found') return false;

@@ -5,7 +5,7 @@ import { parseDatedRooms, type DatedRoom } from './datedRooms';
 import type { EntryText, FieldPatterns, Matcher, Pattern } from './fieldPatterns';
 import { formatField, VALUE_SEPARATOR } from './fieldText';
 import { findProperty, getValue, listProperties, type Component } from './parseCalendar';
-import { createSourceTextReader, type SourceText } from './sourceText';
+import { createSourceTextReader } from './sourceText';
 
 /** What the text of a feed entry says about its class. */
 export interface ClassFields extends Omit<ClassDetails, 'start' | 'end'> {
@@ -19,8 +19,11 @@ export interface ClassFields extends Omit<ClassDetails, 'start' | 'end'> {
   skipReason: 'cancelled' | 'not_class' | null;
 }
 
-/** `inheritedText` supplies the properties that `event` lacks. */
-export type FieldReader = (event: Component, inheritedText?: EntryText) => ClassFields;
+export interface FieldReader {
+  readFields: (event: Component) => ClassFields;
+  /** Reads the fields again, taking each text that `own` lacks from `inherited`. */
+  inheritFields: (own: ClassFields, inherited: ClassFields) => ClassFields;
+}
 
 const FALLBACK_TITLE = 'Class';
 
@@ -106,20 +109,26 @@ export function createFieldReader(patterns: FieldPatterns): FieldReader {
   const readText = createSourceTextReader();
   const fieldsByTextIds = new Map<string, ClassFields>();
 
-  return (event, inheritedText) => {
-    const readSource = (source: keyof EntryText, rawText: string): SourceText =>
-      inheritedText && rawText === '' ? inheritedText[source] : readText(rawText);
-
-    const categoryLists = listProperties(event, 'categories').map(({ value }) => value);
-    const organizerName = findProperty(event, 'organizer')?.parameters.cn ?? '';
-    const summary = readSource('summary', getValue(event, 'summary'));
-    const location = readSource('location', getValue(event, 'location'));
-    const description = readSource('description', getValue(event, 'description'));
-    const categories = readSource('categories', categoryLists.join(','));
-    const organizer = readSource('organizer', organizerName);
+  function getFields(text: EntryText): ClassFields {
+    const { summary, location, description, categories, organizer } = text;
     const key = `${summary.id} ${location.id} ${description.id} ${categories.id} ${organizer.id}`;
-    return getOrCompute(fieldsByTextIds, key, () =>
-      extractFields(patterns, { summary, location, description, categories, organizer }),
-    );
+    return getOrCompute(fieldsByTextIds, key, () => extractFields(patterns, text));
+  }
+
+  return {
+    readFields(event) {
+      const categoryLists = listProperties(event, 'categories').map(({ value }) => value);
+      return getFields({
+        summary: readText(getValue(event, 'summary')),
+        location: readText(getValue(event, 'location')),
+        description: readText(getValue(event, 'description')),
+        categories: readText(categoryLists.join(',')),
+        organizer: readText(findProperty(event, 'organizer')?.parameters.cn ?? ''),
+      });
+    },
+    inheritFields(own, inherited) {
+      const ownTexts = Object.entries(own.text).filter(([, { text }]) => text !== '');
+      return getFields({ ...inherited.text, ...Object.fromEntries(ownTexts) });
+    },
   };
 }

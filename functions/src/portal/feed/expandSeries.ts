@@ -6,7 +6,7 @@ import { assertFeedLimit } from '../portalLimits';
 import type { ClassFields } from './classFields';
 import { getValueZone } from './dateValue';
 import type { FeedEntry, ZonedTime } from './feedEntry';
-import { findProperty, listProperties } from './parseCalendar';
+import type { Property } from './parseCalendar';
 import type { RuleExpander } from './recurrenceRule';
 import type { Series } from './series';
 
@@ -58,18 +58,18 @@ function expandEntry(entry: FeedEntry, options: ExpansionOptions): Instance[] {
   const firstStart = entry.start.instant;
   const { fields } = entry;
   const duration = entry.duration ?? 0;
-  if (!findProperty(entry.event, 'rrule') && entry.listedDates.length === 0) {
+  if (entry.rules.length === 0 && entry.listedDates.length === 0) {
     return [{ fields, start: firstStart, duration, isRecurring: false }];
   }
 
   const firstTime = entry.start.value.wallTime;
   const zone = getValueZone(entry.start.value, entry.localZone);
   const context = { start: firstTime, zone, localZone: entry.localZone, limit: options.limit };
-  const expandRules = (name: 'rrule' | 'exrule'): Instant[][] =>
-    listProperties(entry.event, name).map(({ value }) => options.expandRule(value, context));
+  const expandRules = (rules: Property[]): Instant[][] =>
+    rules.map(({ value }) => options.expandRule(value, context));
 
   // With a rule, DTSTART counts only if it matches: producers set it to the first day of term.
-  const ruleStarts = expandRules('rrule');
+  const ruleStarts = expandRules(entry.rules);
   const starts = ruleStarts.length > 0 ? ruleStarts.flat() : [firstStart];
   const instancesByStart = new Map<Instant, Instance>();
   for (const start of starts) {
@@ -83,7 +83,7 @@ function expandEntry(entry: FeedEntry, options: ExpansionOptions): Instance[] {
     instancesByStart.set(start, { fields, start, duration: listedDuration, isRecurring: false });
   }
 
-  for (const start of expandRules('exrule').flat()) instancesByStart.delete(start);
+  for (const start of expandRules(entry.exclusionRules).flat()) instancesByStart.delete(start);
   return [...instancesByStart.values()];
 }
 

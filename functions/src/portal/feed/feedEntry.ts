@@ -27,7 +27,6 @@ interface ListedDate {
 
 /** One VEVENT, with its values parsed. */
 export interface FeedEntry {
-  event: Component;
   fields: ClassFields;
   uid: string;
   sequence: number;
@@ -38,6 +37,8 @@ export interface FeedEntry {
   duration: number | null;
   /** The zone of the entry's values that have neither a TZID nor a UTC offset. */
   localZone: Zone;
+  rules: Property[];
+  exclusionRules: Property[];
   listedDates: ListedDate[];
   excludedDates: ZonedTime[];
   /** Non-null if the entry overrides one occurrence of the series with the same `uid`. */
@@ -113,7 +114,6 @@ export function readEntry(event: Component, fields: ClassFields, zones: ZoneReso
   const hasInvalidEnd = endProperty !== undefined && duration === null;
 
   return {
-    event,
     fields,
     uid: getValue(event, 'uid'),
     sequence: Number(getValue(event, 'sequence')) || 0,
@@ -121,6 +121,8 @@ export function readEntry(event: Component, fields: ClassFields, zones: ZoneReso
     start: hasInvalidEnd ? null : start,
     duration,
     localZone,
+    rules: listProperties(event, 'rrule'),
+    exclusionRules: listProperties(event, 'exrule'),
     listedDates: readDateLists(listProperties(event, 'rdate'), localZone, zones),
     excludedDates: readDateLists(listProperties(event, 'exdate'), localZone, zones).map(
       (listedDate) => listedDate.start,

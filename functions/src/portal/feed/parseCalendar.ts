@@ -105,7 +105,23 @@ function createPropertyAppender(): (component: Component, headText: string, valu
   };
 }
 
-function parseComponents(text: string): Component[] {
+function decodeCalendar(body: Buffer): string {
+  // `trim` also removes a byte order mark.
+  const text = decodeLines(body).trim();
+  if (text === '') throw new PortalError('feed_not_calendar', 'The feed is empty.');
+  if (!/^BEGIN:\s*VCALENDAR/i.test(text)) {
+    const message = 'The feed is not UTF-8 text that starts with BEGIN:VCALENDAR.';
+    throw new PortalError('feed_not_calendar', message);
+  }
+  return text;
+}
+
+/**
+ * Yields the components of every VCALENDAR in `body`, without retaining them. It throws on reaching
+ * a fault, so a feed is known to be complete only when the iteration ends.
+ */
+export function* iterateComponents(body: Buffer): Generator<Component> {
+  const text = decodeCalendar(body);
   const appendProperty = createPropertyAppender();
   const root: Component = { name: '', properties: [], children: [] };
   const ancestors: Component[] = [];
@@ -120,14 +136,19 @@ function parseComponents(text: string): Component[] {
       appendProperty(current, headText, value.trim());
     } else if (beginKeyword) {
       const child: Component = { name: name.toUpperCase(), properties: [], children: [] };
-      current.children.push(child);
+      if (current === root && child.name !== 'VCALENDAR') {
+        throw new PortalError('feed_malformed', 'A component is outside VCALENDAR.');
+      }
       ancestors.push(current);
       current = child;
       componentCount += 1;
       assertFeedLimit('components', componentCount);
       assertFeedLimit('depth', ancestors.length);
     } else if (name.toUpperCase() === current.name) {
-      current = ancestors.pop() ?? root;
+      const parent = ancestors.pop() ?? root;
+      if (ancestors.length === 1) yield current;
+      else parent.children.push(current);
+      current = parent;
     } else if (lines.lastIndex === text.length && current.name.startsWith(name.toUpperCase())) {
       throw new PortalError('feed_truncated', 'The feed ends inside an END line.');
     } else {
@@ -137,24 +158,6 @@ function parseComponents(text: string): Component[] {
 
   if (current !== root)
     throw new PortalError('feed_truncated', 'The feed ends before END:VCALENDAR.');
-  return root.children;
-}
-
-/** Returns the components of every VCALENDAR in `body`. Throws unless each one is complete. */
-export function parseCalendar(body: Buffer): Component[] {
-  // `trim` also removes a byte order mark.
-  const text = decodeLines(body).trim();
-  if (text === '') throw new PortalError('feed_not_calendar', 'The feed is empty.');
-  if (!/^BEGIN:\s*VCALENDAR/i.test(text)) {
-    const message = 'The feed is not UTF-8 text that starts with BEGIN:VCALENDAR.';
-    throw new PortalError('feed_not_calendar', message);
-  }
-
-  const calendars = parseComponents(text);
-  if (calendars.some(({ name }) => name !== 'VCALENDAR')) {
-    throw new PortalError('feed_malformed', 'A component is outside VCALENDAR.');
-  }
-  return calendars.flatMap(({ children }) => children);
 }
 
 export function findProperty(component: Component, name: PropertyName): Property | undefined {

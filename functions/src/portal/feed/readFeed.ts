@@ -12,7 +12,7 @@ import { isDayOrLonger, splitAtMidnight } from './daySegments';
 import { expandSeries, type Instance } from './expandSeries';
 import { readEntry, type FeedEntry } from './feedEntry';
 import type { FieldPatterns } from './fieldPatterns';
-import { parseCalendar } from './parseCalendar';
+import { iterateComponents, type Component } from './parseCalendar';
 import { mergeRooms, type Listing } from './mergeRooms';
 import { createRuleExpander } from './recurrenceRule';
 import { iterateSeries, type Series } from './series';
@@ -110,16 +110,20 @@ function appendInstances(
 /** Reads an iCalendar feed into the classes in `options.range`. Throws a `PortalError`. */
 export function readFeed(body: Buffer, options: FeedOptions): FeedReport {
   const { timezone, patterns, range } = options;
-  const components = parseCalendar(body);
   const limit = toInstant(range.to, minutesInDay, timezone);
   const expandRule = createRuleExpander();
-  const definitions = components.filter(({ name }) => name === 'VTIMEZONE');
-  const zones = createZoneResolver({ timezone, definitions, expandRule, limit });
-  const readFields = createFieldReader(patterns);
+  // A VTIMEZONE can follow its events and few feeds need one, so it gets a pass of its own.
+  let definitions: Component[] | undefined;
+  const listDefinitions = (): Component[] =>
+    (definitions ??= [...iterateComponents(body)].filter(({ name }) => name === 'VTIMEZONE'));
+  const zones = createZoneResolver({ timezone, listDefinitions, expandRule, limit });
+  const fieldReader = createFieldReader(patterns);
 
-  const entries = components
-    .filter(({ name }) => name === 'VEVENT')
-    .map((event) => readEntry(event, readFields(event), zones));
+  const entries: FeedEntry[] = [];
+  for (const component of iterateComponents(body)) {
+    if (component.name === 'VEVENT')
+      entries.push(readEntry(component, fieldReader.readFields(component), zones));
+  }
   if (entries.length > 0 && entries.every(({ start }) => start === null)) {
     throw new PortalError('feed_malformed', 'No VEVENT has a valid DTSTART and DTEND.');
   }
@@ -127,7 +131,7 @@ export function readFeed(body: Buffer, options: FeedOptions): FeedReport {
   const isClass = (entry: FeedEntry): boolean => checkEntry(entry, timezone) === null;
   const expansionOptions = { timezone, expandRule, limit, isClass };
   const accumulator: Accumulator = { listings: [], skipped: [] };
-  for (const series of iterateSeries(entries, readFields)) {
+  for (const series of iterateSeries(entries, fieldReader)) {
     appendSkippedEntries(accumulator, series, timezone);
     appendInstances(accumulator, expandSeries(series, expansionOptions), options);
   }

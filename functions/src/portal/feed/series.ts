@@ -1,7 +1,6 @@
 import { groupBy } from '../groupBy';
 import type { FieldReader } from './classFields';
 import type { FeedEntry } from './feedEntry';
-import { findProperty } from './parseCalendar';
 
 /** The entries that share a UID. */
 export interface Series {
@@ -16,15 +15,18 @@ export interface Series {
 function inheritFromMaster(
   override: FeedEntry,
   master: FeedEntry,
-  readFields: FieldReader,
+  fieldReader: FieldReader,
 ): FeedEntry {
-  const { event } = override;
   const duration = override.duration ?? master.duration;
-  if (findProperty(event, 'summary')) return { ...override, duration };
-  return { ...override, duration, fields: readFields(event, master.fields.text) };
+  if (override.fields.summary !== '') return { ...override, duration };
+  return {
+    ...override,
+    duration,
+    fields: fieldReader.inheritFields(override.fields, master.fields),
+  };
 }
 
-function buildSeries(entries: FeedEntry[], readFields: FieldReader): Series {
+function buildSeries(entries: FeedEntry[], fieldReader: FieldReader): Series {
   if (entries.length === 1 && !entries[0]?.recurrenceId) {
     return { masters: entries, overrides: [], superseded: [] };
   }
@@ -42,7 +44,7 @@ function buildSeries(entries: FeedEntry[], readFields: FieldReader): Series {
   const [master] = series.masters;
   if (master) {
     series.overrides = series.overrides.map((entry) =>
-      inheritFromMaster(entry, master, readFields),
+      inheritFromMaster(entry, master, fieldReader),
     );
   }
   return series;
@@ -51,9 +53,9 @@ function buildSeries(entries: FeedEntry[], readFields: FieldReader): Series {
 /** Groups `entries` by UID. An entry without a UID is a series of its own. */
 export function* iterateSeries(
   entries: readonly FeedEntry[],
-  readFields: FieldReader,
+  fieldReader: FieldReader,
 ): Generator<Series> {
   for (const group of groupBy(entries, (entry) => entry.uid || entry).values()) {
-    yield buildSeries(group, readFields);
+    yield buildSeries(group, fieldReader);
   }
 }

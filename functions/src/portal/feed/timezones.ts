@@ -17,8 +17,8 @@ export interface ZoneResolver {
 
 interface ZoneResolverOptions {
   timezone: string;
-  /** The feed's VTIMEZONE components. */
-  definitions: readonly Component[];
+  /** Returns the feed's VTIMEZONE components. */
+  listDefinitions: () => Component[];
   expandRule: RuleExpander;
   /** The latest instant for which a VTIMEZONE has to be accurate. */
   limit: Instant;
@@ -99,9 +99,11 @@ function listTransitions(observance: Component, options: ZoneResolverOptions): T
 
 /** Builds a zone from its VTIMEZONE. `ICAL.Timezone` would expand the rules without a limit. */
 function findDefinedZone(tzid: string, options: ZoneResolverOptions): Zone | null {
-  const definition = options.definitions.find(
-    (component) => unescapeText(getValue(component, 'tzid')).toLowerCase() === tzid.toLowerCase(),
-  );
+  const definition = options
+    .listDefinitions()
+    .find(
+      (component) => unescapeText(getValue(component, 'tzid')).toLowerCase() === tzid.toLowerCase(),
+    );
   const transitions = (definition?.children ?? [])
     .flatMap((observance) => listTransitions(observance, options))
     .sort((left, right) => left.startsAt - right.startsAt);
