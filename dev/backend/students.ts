@@ -1,17 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { COLLECTIONS } from '../../src/constants/collections';
 import { getPairId } from '../../src/domain/friends';
-import type {
-  FriendGroup,
-  Friendship,
-  FriendshipTarget,
-  PinsDocument,
-} from '../../src/types/friends';
+import type { FriendGroup, Friendship, FriendshipTarget } from '../../src/types/friends';
 import { PORTAL_URL } from '../addresses';
 import { DEV_CAMPUS, getCampusEmail } from '../campus';
 import { createPortalClient } from '../portal/portalClient';
 import { callFunction, signInAccount, type SignedInAccount } from './accounts';
-import { adminFirestore } from './admin';
+import { adminDatabase } from './admin';
 
 // Builds students and friendships through the real callables, for the demo, tests and benchmarks.
 
@@ -50,9 +44,9 @@ export async function requestFriendship(requester: Student, addressee: Student):
 /** Throws if the pair has no friendship document. */
 export async function readFriendship(student: Student, other: Student): Promise<Friendship> {
   const pairId = getPairId(student.uid, other.uid);
-  const snapshot = await adminFirestore.collection(COLLECTIONS.friendships).doc(pairId).get();
-  if (!snapshot.exists) throw new Error(`${snapshot.ref.path} does not exist.`);
-  return snapshot.data() as Friendship;
+  const friendship = (await adminDatabase.friendships.doc(pairId).get()).data();
+  if (!friendship) throw new Error(`Friendship ${pairId} does not exist.`);
+  return friendship;
 }
 
 /** Returns the input with which `caller` refers to their friendship with `friend`. */
@@ -72,8 +66,7 @@ export async function makeFriends(requester: Student, addressee: Student): Promi
 
 /** Replaces the owner's pins. No callable writes them. */
 export async function setPins(owner: Student, friends: readonly Student[]): Promise<void> {
-  const pins: PinsDocument = { friendIds: friends.map(({ uid }) => uid) };
-  await adminFirestore.collection(COLLECTIONS.pins).doc(owner.uid).set(pins);
+  await adminDatabase.pins.doc(owner.uid).set({ friendIds: friends.map(({ uid }) => uid) });
 }
 
 /** Replaces the owner's saved groups. No callable writes them. */
@@ -86,14 +79,14 @@ export async function setGroups(
     name,
     memberIds: members.map(({ uid }) => uid),
   }));
-  await adminFirestore.collection(COLLECTIONS.groups).doc(owner.uid).set({ groups });
+  await adminDatabase.groups.doc(owner.uid).set({ groups });
 }
 
 /** Updates the profile and the presence document in one batch, as the app does. */
 export async function setSharing({ uid }: Student, sharingOn: boolean): Promise<void> {
-  await adminFirestore
+  await adminDatabase.firestore
     .batch()
-    .update(adminFirestore.collection(COLLECTIONS.profiles).doc(uid), { sharingOn })
-    .update(adminFirestore.collection(COLLECTIONS.presence).doc(uid), { sharingOn })
+    .update(adminDatabase.profiles.doc(uid), { sharingOn })
+    .update(adminDatabase.presence.doc(uid), { sharingOn })
     .commit();
 }

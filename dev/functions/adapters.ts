@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import type { ServerAdapters } from '../../functions/src/createFunctions';
+import type { ServerAdapters } from '../../functions/src/context';
 import { createPortal } from '../../functions/src/portal/portal';
 import { parsePortalSettings } from '../../functions/src/portal/portalSettings';
 import type { CampusSettings } from '../../src/types/campus';

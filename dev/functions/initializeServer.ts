@@ -1,6 +1,6 @@
 import { initializeApp } from 'firebase-admin/app';
 import { setGlobalOptions } from 'firebase-functions/options';
-import type { ServerAdapters } from '../../functions/src/createFunctions';
+import type { ServerAdapters } from '../../functions/src/context';
 import type { CampusSettings } from '../../src/types/campus';
 import { ADMIN_APP_OPTIONS } from '../backend/environment';
 import { createDevAdapters } from './adapters';

@@ -1,7 +1,8 @@
-import type { Auth } from 'firebase-admin/auth';
+import { getAuth, type Auth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
 import type { CampusSettings } from '../../src/types/campus';
 import type { Instant } from '../../src/types/time';
-import type { Database } from './database';
+import { openDatabase, type Database } from './database';
 import type { Portal } from './portal/portal';
 
 /** The server side of `PushChannel`. An operator implements it for their push vendor. */
@@ -23,4 +24,8 @@ export interface ServerAdapters {
 export interface ServerContext extends ServerAdapters {
   database: Database;
   auth: Auth;
+}
+
+export function createContext(adapters: ServerAdapters): ServerContext {
+  return { ...adapters, database: openDatabase(getFirestore()), auth: getAuth() };
 }

@@ -1,5 +1,3 @@
-import { getAuth } from 'firebase-admin/auth';
-import { getFirestore } from 'firebase-admin/firestore';
 import { getFunctions } from 'firebase-admin/functions';
 import { onDocumentUpdated, onDocumentWritten } from 'firebase-functions/firestore';
 import { onCall, type CallableFunction, type CallableOptions } from 'firebase-functions/https';
@@ -11,16 +9,12 @@ import type { Friendship } from '../../src/types/friends';
 import type { DeviceToken } from '../../src/types/profile';
 import { sweepDeletions } from './account/deletion';
 import { invokeCallable } from './callables';
-import type { ServerAdapters, ServerContext } from './context';
-import { openDatabase } from './database';
+import { createContext, type ServerAdapters, type ServerContext } from './context';
 import { copyDisplayName } from './friends/copyDisplayName';
 import { deduplicateDeviceToken } from './push/deviceTokens';
 import { sendPush } from './push/sendPush';
-import { rollOutlook } from './timetable/rollOutlook';
 import { forEachVerifiedStudent, runScheduledSync } from './timetable/scheduledSync';
 import { buildSyncCron, SYNCS_PER_SECOND } from './timetable/syncSchedule';
-
-export type { ServerAdapters } from './context';
 
 interface SyncTask {
   uid: string;
@@ -39,10 +33,6 @@ interface Jobs {
 const FEED_READER_OPTIONS = { memory: '1GiB', concurrency: 10 } as const;
 /** The longest timeout that a scheduled function may have. */
 const JOB_TIMEOUT_SECONDS = 1800;
-
-function createContext(adapters: ServerAdapters): ServerContext {
-  return { ...adapters, database: openDatabase(getFirestore()), auth: getAuth() };
-}
 
 function createCallables(context: ServerContext): Callables {
   const define = (name: CallableName, options: CallableOptions = {}): Callables[CallableName] =>
@@ -63,21 +53,28 @@ function createCallables(context: ServerContext): Callables {
   };
 }
 
+/** The triggers that repair stored data are idempotent and are retried. A push is sent at most once. */
 function createTriggers(context: ServerContext): Triggers {
   return {
-    copyDisplayName: onDocumentUpdated(`${COLLECTIONS.profiles}/{uid}`, async (event) => {
-      if (event.data?.before.get('displayName') === event.data?.after.get('displayName')) return;
-      await copyDisplayName(context.database, event.params.uid);
-    }),
+    copyDisplayName: onDocumentUpdated(
+      { document: `${COLLECTIONS.profiles}/{uid}`, retry: true },
+      async (event) => {
+        if (event.data?.before.get('displayName') === event.data?.after.get('displayName')) return;
+        await copyDisplayName(context.database, event.params.uid);
+      },
+    ),
     sendPush: onDocumentWritten(`${COLLECTIONS.friendships}/{id}`, async (event) => {
       const before = event.data?.before.data() as Friendship | undefined;
       const after = event.data?.after.data() as Friendship | undefined;
       await sendPush(context, before, after);
     }),
-    deduplicateDeviceToken: onDocumentWritten(`${COLLECTIONS.deviceTokens}/{id}`, async (event) => {
-      const device = event.data?.after.data() as DeviceToken | undefined;
-      if (device) await deduplicateDeviceToken(context.database, device.token);
-    }),
+    deduplicateDeviceToken: onDocumentWritten(
+      { document: `${COLLECTIONS.deviceTokens}/{id}`, retry: true },
+      async (event) => {
+        const device = event.data?.after.data() as DeviceToken | undefined;
+        if (device) await deduplicateDeviceToken(context.database, device.token);
+      },
+    ),
   };
 }
 
@@ -115,10 +112,4 @@ function createJobs(context: ServerContext): Jobs {
 export function createFunctions(adapters: ServerAdapters): Callables & Triggers & Jobs {
   const context = createContext(adapters);
   return { ...createCallables(context), ...createTriggers(context), ...createJobs(context) };
-}
-
-/** Moves every outlook to the date of `adapters.now()`, without contacting the portal. */
-export function rollAllOutlooks(adapters: ServerAdapters): Promise<void> {
-  const context = createContext(adapters);
-  return forEachVerifiedStudent(context.database, (uid) => rollOutlook(context, uid));
 }

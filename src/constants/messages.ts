@@ -41,6 +41,7 @@ export const FAILURE_MESSAGES: Record<FailureReason, string> = {
   portal_unavailable: "The university portal isn't answering. Try again in a moment.",
   feed_link_invalid: "That isn't a calendar link from your university's portal.",
   feed_link_revoked: "That calendar link doesn't work any more. Copy a new one from the portal.",
+  feed_link_empty: 'That calendar has no classes, so your current link stays. Check the link.',
   sync_too_soon: 'You can sync once a minute. Try again in a moment.',
   own_code: "That's your code",
   own_id: "That's your own ID",

@@ -22,6 +22,7 @@ export type FailureReason =
   | 'portal_unavailable'
   | 'feed_link_invalid'
   | 'feed_link_revoked'
+  | 'feed_link_empty'
   | 'sync_too_soon'
   | 'own_code'
   | 'own_id'

@@ -9,7 +9,7 @@ import {
   submitStudentId,
   tapButton,
 } from './screenHelpers';
-import { adminFirestore, createStudent, expect, readPresence, setPins, test } from './support';
+import { adminDatabase, createStudent, expect, readPresence, setPins, test } from './support';
 
 async function deleteAccount(page: Page) {
   await openTab(page, 'Settings');
@@ -62,7 +62,7 @@ for (const leaveAccount of [signOut, deleteAccount]) {
     await setPins(ada, [ben]);
     const device = await openDevice({ student: ada, standIns: { alertPermission: 'granted' } });
     const readStorage = () => device.page.evaluate(() => JSON.stringify(localStorage));
-    const tokens = adminFirestore.collection('deviceTokens').where('profileId', '==', ada.uid);
+    const tokens = adminDatabase.deviceTokens.where('profileId', '==', ada.uid);
     await device.waitForPushRegistration();
     await expect.poll(device.readScheduledAlerts).toHaveLength(2);
     await leaveAccount(device.page);

@@ -10,7 +10,7 @@ import {
   tapButton,
 } from './screenHelpers';
 import {
-  adminFirestore,
+  adminDatabase,
   createStudent,
   expect,
   makeFriends,
@@ -121,11 +121,11 @@ test('"Free now" keeps only free friends', async ({ openDevice }) => {
 
 test('a list of 200 friends mounts only the rows near the screen', async ({ openDevice }) => {
   const ada = await createStudent();
-  const batch = adminFirestore.batch();
+  const batch = adminDatabase.firestore.batch();
   for (let index = 0; index < 200; index++) {
     const friendId = `friend${index}`;
     batch.set(
-      adminFirestore.doc(`friendships/${getPairId(ada.uid, friendId)}`),
+      adminDatabase.friendships.doc(getPairId(ada.uid, friendId)),
       buildFriendship(ada.uid, friendId),
     );
   }

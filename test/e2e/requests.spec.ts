@@ -10,7 +10,7 @@ import {
   tapDialogButton,
 } from './screenHelpers';
 import {
-  adminFirestore,
+  adminDatabase,
   createStudent,
   createStudentId,
   expect,
@@ -32,8 +32,7 @@ test('Acceptance 7: a reverse request accepts the pending one, leaving one recor
 
   await expect(getItems(adaDevice.page, 'friend')).toContainText('Ben');
   await expect(getItems(benDevice.page, 'friend')).toContainText('Ada');
-  const records = await adminFirestore
-    .collection('friendships')
+  const records = await adminDatabase.friendships
     .where('memberIds', 'array-contains', ada.uid)
     .get();
   expect(records.docs.map((record) => record.get('state'))).toEqual(['accepted']);
@@ -93,9 +92,9 @@ test("removing a friend deletes both pins and closes the friend's open view", as
   await tapDialogButton(page, 'Remove');
 
   await expect(benDevice.page.getByText('No longer a friend')).toBeVisible();
-  const pins = await adminFirestore.getAll(
-    adminFirestore.doc(`pins/${ada.uid}`),
-    adminFirestore.doc(`pins/${ben.uid}`),
+  const pins = await adminDatabase.firestore.getAll(
+    adminDatabase.pins.doc(ada.uid),
+    adminDatabase.pins.doc(ben.uid),
   );
   expect(pins.map((document) => document.get('friendIds'))).toEqual([[], []]);
 });

@@ -6,7 +6,7 @@ import {
   openTab,
   tapButton,
 } from './screenHelpers';
-import { adminFirestore, expect, parseTestTime, readPresence, test } from './support';
+import { adminDatabase, expect, parseTestTime, readPresence, test } from './support';
 
 async function openFriendsTab(openDevice, student) {
   const device = await openDevice({ student });
@@ -37,8 +37,7 @@ test("Acceptance 4: the status turns Free at 10:00 with no write, though its own
   const adaDevice = await openDevice({ student: ada, time: '2027-01-11 18:00' });
   await expect.poll(async () => (await readPresence(ada)).status).toBe('off_campus');
   await adaDevice.close();
-  const readUpdateTime = async () =>
-    (await adminFirestore.doc(`presence/${ada.uid}`).get()).updateTime;
+  const readUpdateTime = async () => (await adminDatabase.presence.doc(ada.uid).get()).updateTime;
   const updateTime = await readUpdateTime();
 
   const { page, setTime } = await openFriendsTab(openDevice, ben);

@@ -1,6 +1,6 @@
 import { chooseOption, getAlert, getButton, getItems, openTab, tapButton } from './screenHelpers';
 import {
-  adminFirestore,
+  adminDatabase,
   buildFeed,
   createStudent,
   expect,
@@ -33,7 +33,7 @@ test('a day without classes is shown as free', async ({ openDevice }) => {
 test('Today names the closure that it falls in', async ({ openDevice }) => {
   const student = await createStudent({ classes: [] });
   const closures = [{ name: 'Reading week', from: TEST_DATE, to: TEST_DATE }];
-  await adminFirestore.doc(`profiles/${student.uid}`).update({ closures });
+  await adminDatabase.profiles.doc(student.uid).update({ closures });
   const { page } = await openDevice({ student });
 
   await expect(page.getByText('Reading week')).toBeVisible();

@@ -8,13 +8,13 @@ import {
 } from './support/friendships';
 import { getResultCode } from './support/results';
 import { deployedServer as server } from './support/servers';
-import { createStudent, createStudents, type Student } from './support/students';
+import { createVerifiedCaller, createVerifiedCallers, type TestCaller } from './support/callers';
 
-let ada: Student;
-let ben: Student;
+let ada: TestCaller;
+let ben: TestCaller;
 
 beforeEach(async () => {
-  [ada, ben] = await createStudents(server, 2);
+  [ada, ben] = await createVerifiedCallers(server, 2);
 });
 
 describe.each(['remove', 'block'] as const)('%s, applied to a friend,', (action) => {
@@ -129,12 +129,19 @@ describe('after a block', () => {
     expect(await scanCode(ben, ada)).toMatchObject({ state: 'pending' });
   });
 
+  test('a code issued during the block only sends a request afterwards', async () => {
+    await ada.regenerateQr();
+    const [{ id }] = await ada.readBlocks();
+    await ada.call('unblockStudent', { blockId: id });
+    expect(await scanCode(ben, ada)).toMatchObject({ state: 'pending' });
+  });
+
   describe('and the recreation of the blocked account', () => {
-    let recreated: Student;
+    let recreated: TestCaller;
 
     beforeEach(async () => {
       await ben.call('requestDeletion', null);
-      recreated = await createStudent(server, { studentId: ben.studentId });
+      recreated = await createVerifiedCaller(server, { studentId: ben.studentId });
     });
 
     test('the block still applies', async () => {

@@ -2,7 +2,7 @@ import { getAuth } from 'firebase-admin/auth';
 import type { CallableInput, CallableName } from '../../src/types/callables';
 import { getResultCode } from './support/results';
 import { deployedServer as server } from './support/servers';
-import { createStudent, signInStudent, type Student } from './support/students';
+import { createVerifiedCaller, signInCaller, type TestCaller } from './support/callers';
 
 const target = { friendId: 'friend', friendshipId: 'friendship' };
 const VALID_INPUTS: { [Name in CallableName]: CallableInput<Name> } = {
@@ -20,15 +20,15 @@ const VALID_INPUTS: { [Name in CallableName]: CallableInput<Name> } = {
 };
 const CALLABLE_NAMES = Object.keys(VALID_INPUTS) as CallableName[];
 
-let verified: Student;
-let rejected: Student;
-let deleted: Student;
+let verified: TestCaller;
+let rejected: TestCaller;
+let deleted: TestCaller;
 
 beforeAll(async () => {
-  verified = await createStudent(server);
-  rejected = await signInStudent(server);
+  verified = await createVerifiedCaller(server);
+  rejected = await signInCaller(server);
   await getResultCode(rejected.verifyId({ studentId: verified.studentId }));
-  deleted = await createStudent(server);
+  deleted = await createVerifiedCaller(server);
   await deleted.call('requestDeletion', null);
 });
 
@@ -48,7 +48,7 @@ test.each(CALLABLE_NAMES.filter((name) => !['verifyStudentId', 'requestDeletion'
 );
 
 test('a disabled user is refused', async () => {
-  const student = await createStudent(server);
+  const student = await createVerifiedCaller(server);
   await getAuth().updateUser(student.uid, { disabled: true });
   expect(await getResultCode(student.regenerateQr())).toBe('signed_out');
 });

@@ -4,15 +4,15 @@ import { createStudentId } from '../support';
 import { applyAction, createFriendship, readFriendship } from './support/friendships';
 import { getResultCode } from './support/results';
 import { START_TIME, startInProcessServer, type InProcessServer } from './support/servers';
-import { createStudent, createStudents, type Student } from './support/students';
+import { createVerifiedCaller, createVerifiedCallers, type TestCaller } from './support/callers';
 
 let server: InProcessServer;
-let ada: Student;
-let ben: Student;
+let ada: TestCaller;
+let ben: TestCaller;
 
 beforeEach(async () => {
   server = await startInProcessServer();
-  [ada, ben] = await createStudents(server, 2);
+  [ada, ben] = await createVerifiedCallers(server, 2);
 });
 afterEach(() => server.close());
 
@@ -37,7 +37,7 @@ describe('after a decline', () => {
 
   test('recreating the account does not end the cooldown', async () => {
     await ada.call('requestDeletion', null);
-    const recreated = await createStudent(server, { studentId: ada.studentId });
+    const recreated = await createVerifiedCaller(server, { studentId: ada.studentId });
     expect(await getResultCode(recreated.sendRequest(ben))).toBe('request_cooldown');
   });
 

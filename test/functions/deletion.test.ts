@@ -1,13 +1,21 @@
 import { getAuth } from 'firebase-admin/auth';
 import { DocumentReference } from 'firebase-admin/firestore';
+import * as logger from 'firebase-functions/logger';
 import { sweepDeletions } from '../../functions/src/account/deletion';
 import { hashStudentId } from '../../functions/src/account/studentIds';
 import { containsAny, findPathsContaining, readAllDocuments } from './support/documents';
 import { applyAction, createFriendship, readFriendCounts } from './support/friendships';
 import { getResultCode } from './support/results';
 import { startInProcessServer, type InProcessServer } from './support/servers';
-import { createStudent, createStudents, signInStudent, type Student } from './support/students';
+import {
+  createVerifiedCaller,
+  createVerifiedCallers,
+  signInCaller,
+  type TestCaller,
+} from './support/callers';
 import { EXAM, interleaveWithNextFetch, LECTURE, syncAfterDelay } from './support/timetables';
+
+jest.mock('firebase-functions/logger');
 
 let server: InProcessServer;
 
@@ -19,7 +27,7 @@ afterEach(async () => {
   await server.close();
 });
 
-async function expectOnlyDeletionRecord({ uid, email, name, studentId }: Student) {
+async function expectOnlyDeletionRecord({ uid, email, name, studentId }: TestCaller) {
   const paths = await findPathsContaining(server, [uid, email, name, studentId]);
   expect(paths).toEqual([`deletionRequests/${uid}`]);
   const record = (await server.database.deletionRequests.doc(uid).get()).data();
@@ -35,15 +43,15 @@ function interruptNextCall<Target extends object>(target: Target, methodName: ke
 }
 
 describe('an account that has used every feature', () => {
-  let student: Student;
-  let friend: Student;
-  let blocker: Student;
+  let student: TestCaller;
+  let friend: TestCaller;
+  let blocker: TestCaller;
 
   beforeEach(async () => {
     const { pins, groups } = server.database;
-    student = await createStudent(server, { classes: [LECTURE] });
-    [friend, blocker] = await createStudents(server, 2);
-    const [blocked, requester] = await createStudents(server, 2);
+    student = await createVerifiedCaller(server, { classes: [LECTURE] });
+    [friend, blocker] = await createVerifiedCallers(server, 2);
+    const [blocked, requester] = await createVerifiedCallers(server, 2);
 
     await syncAfterDelay(server, student);
     await student.setClasses([]);
@@ -110,7 +118,7 @@ describe('an account that has used every feature', () => {
     interruptNextCall(server.database.friendships, 'where');
     await expect(student.call('requestDeletion', null)).rejects.toThrow('interrupted');
     const { studentId } = student;
-    const recreated = await createStudent(server, { studentId, classes: [LECTURE] });
+    const recreated = await createVerifiedCaller(server, { studentId, classes: [LECTURE] });
     await syncAfterDelay(server, recreated);
     await createFriendship(friend, recreated);
     const readNewDocuments = async () =>
@@ -125,16 +133,30 @@ describe('an account that has used every feature', () => {
   });
 });
 
+test('the sweep logs the cause of a deletion that fails again', async () => {
+  await server.database.deletionRequests
+    .doc('stuck')
+    .set({ profileId: 'stuck', requestedAt: 0, state: 'requested' });
+  interruptNextCall(server.database.sessions, 'where');
+
+  await expect(sweepDeletions(server.context)).rejects.toThrow('1 of 1 deletions failed');
+
+  expect(logger.error).toHaveBeenCalledWith(
+    'Deleting account stuck failed',
+    new Error('interrupted'),
+  );
+});
+
 test('more sessions than one batch holds are all deleted', async () => {
   const classes = Array.from({ length: 501 }, (_, index) => ({ ...EXAM, title: `Paper ${index}` }));
-  const student = await createStudent(server, { classes });
+  const student = await createVerifiedCaller(server, { classes });
   expect(await syncAfterDelay(server, student)).toMatchObject({ count: 501 });
   await student.call('requestDeletion', null);
   await expectOnlyDeletionRecord(student);
 });
 
 test('a verification in flight does not recreate the profile', async () => {
-  const student = await signInStudent(server);
+  const student = await signInCaller(server);
   jest.spyOn(server.context.portal, 'findStudent').mockImplementation(async () => {
     await student.call('requestDeletion', null);
     return { emails: [student.email], isEnrolled: true };
@@ -144,7 +166,7 @@ test('a verification in flight does not recreate the profile', async () => {
 });
 
 test('two friends can delete their accounts simultaneously', async () => {
-  const [ada, ben] = await createStudents(server, 2);
+  const [ada, ben] = await createVerifiedCallers(server, 2);
   await createFriendship(ada, ben);
   await Promise.all([ada.call('requestDeletion', null), ben.call('requestDeletion', null)]);
   await expectOnlyDeletionRecord(ada);
@@ -153,7 +175,7 @@ test('two friends can delete their accounts simultaneously', async () => {
 
 test("one account's failure does not stop the sweep", async () => {
   const { deletionRequests, profiles, idReservations } = server.database;
-  for (const { uid } of await createStudents(server, 2)) {
+  for (const { uid } of await createVerifiedCallers(server, 2)) {
     await deletionRequests.doc(uid).set({ profileId: uid, requestedAt: 0, state: 'requested' });
   }
   interruptNextCall(idReservations, 'where');

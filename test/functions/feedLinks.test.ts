@@ -2,20 +2,20 @@ import { FEED_LINK_CAMPUS } from '../../dev/campus';
 import { findPathsContaining } from './support/documents';
 import { getResultCode } from './support/results';
 import { deployedServer, startInProcessServer, type InProcessServer } from './support/servers';
-import { signInStudent, type Student } from './support/students';
+import { signInCaller, type TestCaller } from './support/callers';
 import { EXAM, LECTURE, syncAfterDelay } from './support/timetables';
 
 jest.mock('firebase-functions/logger');
 
 let server: InProcessServer;
-let student: Student;
+let student: TestCaller;
 let feedLink: string;
 
 const issueFeedLink = () => server.portal.issueFeedLink(student.studentId);
 
 beforeEach(async () => {
   server = await startInProcessServer(FEED_LINK_CAMPUS, { feed: 'feedLink' });
-  student = await signInStudent(server, { classes: [LECTURE] });
+  student = await signInCaller(server, { classes: [LECTURE] });
   feedLink = await issueFeedLink();
 });
 afterEach(() => server.close());
@@ -76,6 +76,13 @@ describe('a stored link', () => {
     const outcome = await student.call('replaceFeedLink', { feedLink: await issueFeedLink() });
     expect(outcome).toMatchObject({ result: 'ok', count: 2 });
     expect(await syncAfterDelay(server, student)).toMatchObject({ result: 'ok', count: 2 });
+  });
+
+  test('is not replaced by a link to an empty calendar', async () => {
+    await student.setClasses([]);
+    const replacement = student.call('replaceFeedLink', { feedLink: await issueFeedLink() });
+    expect(await getResultCode(replacement)).toBe('feed_link_empty');
+    expect(await findLinkPaths()).toEqual([`feedLinks/${student.uid}`]);
   });
 
   test('is not replaced by a link that fails', async () => {

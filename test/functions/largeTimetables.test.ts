@@ -1,6 +1,6 @@
 import { addDays } from '../../src/domain/calendar';
 import { START_DATE, startInProcessServer, type InProcessServer } from './support/servers';
-import { createStudent } from './support/students';
+import { createVerifiedCaller } from './support/callers';
 import { EXAM, syncAfterDelay } from './support/timetables';
 
 let server: InProcessServer;
@@ -19,7 +19,7 @@ function buildDistinctClasses(count: number) {
 }
 
 test('2,000 sessions and their version are written in one commit', async () => {
-  const student = await createStudent(server, { classes: buildDistinctClasses(2000) });
+  const student = await createVerifiedCaller(server, { classes: buildDistinctClasses(2000) });
   await syncAfterDelay(server, student);
 
   const sessions = await server.database.sessions.select().get();
@@ -30,7 +30,7 @@ test('2,000 sessions and their version are written in one commit', async () => {
 });
 
 test('a timetable too large for one commit is refused whole', async () => {
-  const student = await createStudent(server, { classes: buildDistinctClasses(8000) });
+  const student = await createVerifiedCaller(server, { classes: buildDistinctClasses(8000) });
   expect(await syncAfterDelay(server, student)).toMatchObject({ cause: 'too_many_classes' });
   expect(await student.readSessions()).toEqual([]);
 });

@@ -2,16 +2,16 @@ import { DEV_CAMPUS, getCampusEmail } from '../../dev/campus';
 import { createStudentId } from '../support';
 import { getResultCode } from './support/results';
 import { startInProcessServer, type InProcessServer } from './support/servers';
-import { signInStudent, type Student } from './support/students';
+import { signInCaller, type TestCaller } from './support/callers';
 
 const OTHER_EMAIL = 'someone.else@student.example.edu';
 
 let server: InProcessServer;
-let student: Student;
+let student: TestCaller;
 
 /** The email is unrelated to the student ID, as on campuses that need this API. */
 function signInWithUnrelatedEmail(studentId = createStudentId()) {
-  return signInStudent(server, { studentId, email: getCampusEmail(createStudentId()) });
+  return signInCaller(server, { studentId, email: getCampusEmail(createStudentId()) });
 }
 
 beforeEach(async () => {

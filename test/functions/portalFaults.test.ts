@@ -4,15 +4,15 @@ import type { PortalFault } from '../../dev/portal/portalProtocol';
 import type { SyncFailureCause } from '../../src/types/sync';
 import { containsAny } from './support/documents';
 import { deployedServer, startInProcessServer, type InProcessServer } from './support/servers';
-import { createStudent, type Student } from './support/students';
+import { createVerifiedCaller, type TestCaller } from './support/callers';
 import { EXAM, LECTURE, syncAfterDelay } from './support/timetables';
 
 let server: InProcessServer;
-let student: Student;
+let student: TestCaller;
 
 beforeEach(async () => {
   server = await startInProcessServer();
-  student = await createStudent(server, { classes: [LECTURE, EXAM] });
+  student = await createVerifiedCaller(server, { classes: [LECTURE, EXAM] });
   await syncAfterDelay(server, student);
 });
 afterEach(() => server.close());
@@ -75,7 +75,7 @@ describe('the timetable survives, with the cause logged,', () => {
 });
 
 test('a failed first sync leaves the timetable unknown, not empty', async () => {
-  const newStudent = await createStudent(server);
+  const newStudent = await createVerifiedCaller(server);
   await server.portal.setFault(newStudent.studentId, { type: 'status', status: 500 });
   await syncAfterDelay(server, newStudent);
   const expected = { timetableVersion: null, lastSyncAt: null };
@@ -119,7 +119,7 @@ describe('an empty calendar', () => {
   });
 
   test('is accepted at once in a first sync', async () => {
-    const newStudent = await createStudent(server);
+    const newStudent = await createVerifiedCaller(server);
     expect(await syncAfterDelay(server, newStudent)).toMatchObject(EMPTY_OUTCOME);
   });
 });

@@ -7,20 +7,20 @@ import { createStudentId } from '../support';
 import { containsAny, findPathsContaining } from './support/documents';
 import { applyAction, getFriendshipReference, scanCode } from './support/friendships';
 import { deployedServer as server } from './support/servers';
-import { createStudents, signInStudent, type Student } from './support/students';
+import { createVerifiedCallers, signInCaller, type TestCaller } from './support/callers';
 
 const DOCUMENTS_URL = `http://${HOST}:${EMULATOR_PORTS.firestore}/v1/projects/${PROJECT_ID}/databases/(default)/documents`;
 
-let owner: Student;
-let friend: Student;
-let requester: Student;
-let blocked: Student;
-let stranger: Student;
+let owner: TestCaller;
+let friend: TestCaller;
+let requester: TestCaller;
+let blocked: TestCaller;
+let stranger: TestCaller;
 let privateTexts: string[];
 let ownerPaths: string[];
 
 /** Reads through the security rules, as `reader`, every document that concerns the owner. */
-async function readPermittedDocuments(reader: Student) {
+async function readPermittedDocuments(reader: TestCaller) {
   const documents: Record<string, unknown> = {};
   for (const path of ownerPaths) {
     const headers = { Authorization: `Bearer ${reader.idToken}` };
@@ -32,7 +32,7 @@ async function readPermittedDocuments(reader: Student) {
 }
 
 beforeAll(async () => {
-  [owner, friend, requester, blocked, stranger] = await createStudents(server, 5);
+  [owner, friend, requester, blocked, stranger] = await createVerifiedCallers(server, 5);
   const date = addDays(toCampusTime(await getServerTime(), DEV_CAMPUS.timezone).date, 1);
   const details = {
     courseCode: 'ZQX7319',
@@ -88,7 +88,7 @@ test('a stranger can read nothing', async () => {
 });
 
 test('no reply to a call about the owner holds private text or a friend', async () => {
-  const caller = await signInStudent(server);
+  const caller = await signInCaller(server);
   const calls = [
     () => caller.verifyId({ studentId: owner.studentId }),
     () => caller.verifyId(),

@@ -4,15 +4,15 @@ import type { Friendship } from '../../src/types/friends';
 import { readAllDocuments } from './support/documents';
 import { applyAction, readFriendship } from './support/friendships';
 import { startInProcessServer, type InProcessServer } from './support/servers';
-import { createStudents, type Student } from './support/students';
+import { createVerifiedCallers, type TestCaller } from './support/callers';
 
 jest.mock('firebase-functions/logger');
 
 const send = jest.fn<Promise<void>, [string, string, string]>();
 
 let server: InProcessServer;
-let ada: Student;
-let ben: Student;
+let ada: TestCaller;
+let ben: TestCaller;
 let request: Friendship;
 
 beforeEach(async () => {
@@ -20,7 +20,7 @@ beforeEach(async () => {
   send.mockResolvedValue();
   server = await startInProcessServer();
   server.context.pushSender = { send };
-  [ada, ben] = await createStudents(server, 2);
+  [ada, ben] = await createVerifiedCallers(server, 2);
   await ada.registerDevice('ada-phone');
   await ben.registerDevice('ben-phone');
   await ada.sendRequest(ben);

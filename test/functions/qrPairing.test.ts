@@ -8,13 +8,13 @@ import {
 } from './support/friendships';
 import { getResultCode } from './support/results';
 import { deployedServer as server } from './support/servers';
-import { createStudent, createStudents, type Student } from './support/students';
+import { createVerifiedCaller, createVerifiedCallers, type TestCaller } from './support/callers';
 
-let owner: Student;
-let scanner: Student;
+let owner: TestCaller;
+let scanner: TestCaller;
 
 beforeEach(async () => {
-  [owner, scanner] = await createStudents(server, 2);
+  [owner, scanner] = await createVerifiedCallers(server, 2);
 });
 
 test("an unconfirmed scan returns the owner's name and creates nothing", async () => {
@@ -97,7 +97,7 @@ describe('a removed friend', () => {
 
   test('still only sends a request after recreating their account', async () => {
     await scanner.call('requestDeletion', null);
-    const recreated = await createStudent(server, { studentId: scanner.studentId });
+    const recreated = await createVerifiedCaller(server, { studentId: scanner.studentId });
     expect(await scanCode(recreated, owner)).toMatchObject({ state: 'pending' });
   });
 

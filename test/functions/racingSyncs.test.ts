@@ -2,17 +2,17 @@ import { millisecondsInHour } from 'date-fns/constants';
 import { runScheduledSync } from '../../functions/src/timetable/scheduledSync';
 import { countOperations } from './support/countOperations';
 import { START_DATE, startInProcessServer, type InProcessServer } from './support/servers';
-import { createStudent, type Student } from './support/students';
+import { createVerifiedCaller, type TestCaller } from './support/callers';
 import { EXAM, interleaveWithNextFetch, LECTURE, syncAfterDelay } from './support/timetables';
 
 let server: InProcessServer;
-let student: Student;
+let student: TestCaller;
 
 const readRooms = async () => (await student.readSessions()).map(({ room }) => room).sort();
 
 beforeEach(async () => {
   server = await startInProcessServer();
-  student = await createStudent(server, { classes: [LECTURE, EXAM] });
+  student = await createVerifiedCaller(server, { classes: [LECTURE, EXAM] });
   await syncAfterDelay(server, student);
   server.clock.now += 6 * millisecondsInHour;
 });
@@ -62,7 +62,7 @@ test('simultaneous manual and scheduled commits leave one whole timetable', asyn
 
 test("different students' simultaneous syncs do not conflict", async () => {
   const students = await Promise.all(
-    Array.from({ length: 10 }, () => createStudent(server, { classes: [LECTURE] })),
+    Array.from({ length: 10 }, () => createVerifiedCaller(server, { classes: [LECTURE] })),
   );
   const { writeCount } = await countOperations(() =>
     Promise.all(students.map(({ uid }) => runScheduledSync(server.context, uid))),

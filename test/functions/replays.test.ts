@@ -1,15 +1,15 @@
 import { readAllDocuments } from './support/documents';
 import { applyAction, createFriendship } from './support/friendships';
 import { startInProcessServer, type InProcessServer } from './support/servers';
-import { createStudents, type Student } from './support/students';
+import { createVerifiedCallers, type TestCaller } from './support/callers';
 
 let server: InProcessServer;
-let ada: Student;
-let ben: Student;
+let ada: TestCaller;
+let ben: TestCaller;
 
 beforeEach(async () => {
   server = await startInProcessServer();
-  [ada, ben] = await createStudents(server, 2);
+  [ada, ben] = await createVerifiedCallers(server, 2);
 });
 afterEach(() => server.close());
 

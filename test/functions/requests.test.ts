@@ -9,13 +9,18 @@ import {
 } from './support/friendships';
 import { getResultCode } from './support/results';
 import { deployedServer as server } from './support/servers';
-import { createStudent, createStudents, signInStudent, type Student } from './support/students';
+import {
+  createVerifiedCaller,
+  createVerifiedCallers,
+  signInCaller,
+  type TestCaller,
+} from './support/callers';
 
-let ada: Student;
-let ben: Student;
+let ada: TestCaller;
+let ben: TestCaller;
 
 beforeEach(async () => {
-  [ada, ben] = await createStudents(server, 2);
+  [ada, ben] = await createVerifiedCallers(server, 2);
 });
 
 describe('sendRequest', () => {
@@ -43,7 +48,7 @@ describe('sendRequest', () => {
   });
 
   test('does not find an unverified student', async () => {
-    const unverified = await signInStudent(server);
+    const unverified = await signInCaller(server);
     expect(await getResultCode(ada.sendRequest(unverified))).toBe('student_not_found');
   });
 
@@ -101,7 +106,7 @@ describe('respondRequest', () => {
   });
 
   test('a third student cannot accept a request', async () => {
-    const stranger = await createStudent(server);
+    const stranger = await createVerifiedCaller(server);
     const { id } = await readFriendship(ada, ben);
     expect(await getResultCode(applyAction(stranger, 'accept', ada, id))).toBe(
       'friendship_changed',
@@ -131,7 +136,7 @@ describe('respondRequest', () => {
 });
 
 describe('the friend limit', () => {
-  function setFriendCount(student: Student, friendCount: number) {
+  function setFriendCount(student: TestCaller, friendCount: number) {
     return server.database.profiles.doc(student.uid).update({ friendCount });
   }
 
@@ -159,7 +164,7 @@ describe('the friend limit', () => {
   });
 
   test('racing accepts at 199 friends end at 200', async () => {
-    const requesters = [ben, ...(await createStudents(server, 2))];
+    const requesters = [ben, ...(await createVerifiedCallers(server, 2))];
     for (const requester of requesters) await requester.sendRequest(ada);
     await setFriendCount(ada, 199);
 

@@ -1,6 +1,7 @@
 import { waitUntil } from 'async-wait-until';
 import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { TaskQueue } from 'firebase-admin/functions';
+import * as logger from 'firebase-functions/logger';
 import { createFunctions } from '../../functions/src/createFunctions';
 import {
   forEachVerifiedStudent,
@@ -14,17 +15,19 @@ import {
   startInProcessServer,
   type InProcessServer,
 } from './support/servers';
-import { createStudent, type Student } from './support/students';
+import { createVerifiedCaller, type TestCaller } from './support/callers';
 import { LECTURE, syncAfterDelay } from './support/timetables';
 
+jest.mock('firebase-functions/logger');
+
 let server: InProcessServer;
-let student: Student;
+let student: TestCaller;
 
 const runTask = () => runScheduledSync(server.context, student.uid);
 
 beforeEach(async () => {
   server = await startInProcessServer();
-  student = await createStudent(server, { classes: [LECTURE] });
+  student = await createVerifiedCaller(server, { classes: [LECTURE] });
 });
 afterEach(async () => {
   jest.restoreAllMocks();
@@ -32,7 +35,7 @@ afterEach(async () => {
 });
 
 test('a round syncs a student through the task queue', async () => {
-  const deployedStudent = await createStudent(deployedServer);
+  const deployedStudent = await createVerifiedCaller(deployedServer);
   const { enqueue } = TaskQueue.prototype;
   // The database is shared, so the tasks of other tests' students are dropped.
   jest.spyOn(TaskQueue.prototype, 'enqueue').mockImplementation(async function (
@@ -73,6 +76,13 @@ describe('paging', () => {
     const visit = jest.fn().mockResolvedValue(undefined).mockRejectedValueOnce(new Error('quota'));
     await expect(forEachVerifiedStudent(server.database, visit)).rejects.toThrow('Failed for 1');
     expect(visit.mock.calls.flat()).toEqual(verifiedUids);
+  });
+
+  test("logs the cause of a student's failure", async () => {
+    const error = new Error('PERMISSION_DENIED');
+    const visit = jest.fn().mockResolvedValue(undefined).mockRejectedValueOnce(error);
+    await expect(forEachVerifiedStudent(server.database, visit)).rejects.toThrow();
+    expect(logger.error).toHaveBeenCalledWith(`Failed for student ${verifiedUids[0]}`, error);
   });
 });
 
@@ -118,4 +128,14 @@ test.each([
     to: '2027-03-07',
     days: { '2027-02-22': lectureTimes, '2027-03-01': lectureTimes },
   });
+});
+
+test('a task that fails unexpectedly still rolls the outlook forward', async () => {
+  await runTask();
+  server.clock.now += 20 * millisecondsInDay;
+  jest.spyOn(server.context.portal, 'fetchClasses').mockRejectedValue(new Error('empty secret'));
+
+  await expect(runTask()).rejects.toThrow('empty secret');
+
+  expect((await student.readPresence()).outlook).toMatchObject({ from: '2027-02-20' });
 });

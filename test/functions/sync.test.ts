@@ -12,20 +12,20 @@ import {
   startInProcessServer,
   type InProcessServer,
 } from './support/servers';
-import { createStudent, type Student } from './support/students';
+import { createVerifiedCaller, type TestCaller } from './support/callers';
 import { EXAM, LECTURE, syncAfterDelay } from './support/timetables';
 
 const FIRST_OUTCOME = { at: START_TIME, result: 'ok', count: 2, cause: null };
 
 let server: InProcessServer;
-let student: Student;
+let student: TestCaller;
 
 const syncAutomatically = () => student.call('syncTimetable', { trigger: 'automatic' });
 const readChanges = async () => (await student.readProfile()).timetableChanges;
 
 beforeEach(async () => {
   server = await startInProcessServer();
-  student = await createStudent(server, { classes: [LECTURE, EXAM] });
+  student = await createVerifiedCaller(server, { classes: [LECTURE, EXAM] });
   await syncAutomatically();
 });
 afterEach(() => server.close());
@@ -173,7 +173,7 @@ describe('a changed timetable', () => {
 
   test('reports nothing when the sync window moves to the next month', async () => {
     const longLecture = { ...LECTURE, date: '2026-01-05', lastDate: '2029-01-01' };
-    student = await createStudent(server, { classes: [longLecture] });
+    student = await createVerifiedCaller(server, { classes: [longLecture] });
     await syncAutomatically();
     await syncAfterDelay(server, student, 30 * millisecondsInDay);
     expect(await student.readSessions()).toMatchObject([{ validFrom: '2027-01-04' }]);

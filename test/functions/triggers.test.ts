@@ -3,16 +3,16 @@ import { waitUntil } from 'async-wait-until';
 import { listSentPushes } from '../../dev/backend/controlClient';
 import { applyAction, createFriendship, readFriendship, scanCode } from './support/friendships';
 import { deployedServer as server } from './support/servers';
-import { createStudent, createStudents, type Student } from './support/students';
+import { createVerifiedCaller, createVerifiedCallers, type TestCaller } from './support/callers';
 
 /** A trigger's first run includes the start of its process. */
 const WAIT_OPTIONS = { timeout: 45_000 };
 
-let ada: Student;
-let ben: Student;
+let ada: TestCaller;
+let ben: TestCaller;
 
 beforeEach(async () => {
-  [ada, ben] = await createStudents(server, 2);
+  [ada, ben] = await createVerifiedCallers(server, 2);
 });
 
 describe('sendPush', () => {
@@ -51,7 +51,7 @@ describe('a rename', () => {
 
   /** All copies commit together, so one friendship shows when the trigger has finished. */
   async function renameAda() {
-    const observer = await createStudent(server);
+    const observer = await createVerifiedCaller(server);
     await createFriendship(ada, observer);
     await server.database.profiles.doc(ada.uid).update({ displayName: NEW_NAME });
     const isCopied = async () => (await readFriendship(ada, observer)).requesterName === NEW_NAME;

@@ -1,7 +1,7 @@
 // The helpers that Jest, Playwright and the benchmarks use against the running dev backend.
 
 export { callFunction } from '../../dev/backend/accounts';
-export { adminFirestore } from '../../dev/backend/admin';
+export { adminDatabase } from '../../dev/backend/admin';
 export { getServerTime, setServerTime } from '../../dev/backend/controlClient';
 export * from '../../dev/backend/students';
 export { FEED_LINK_CAMPUS } from '../../dev/campus';

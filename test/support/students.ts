@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { adminFirestore } from '../../dev/backend/admin';
+import { adminDatabase } from '../../dev/backend/admin';
 import {
   onboardStudent,
   portalClient,
@@ -7,10 +7,7 @@ import {
   type Student,
 } from '../../dev/backend/students';
 import { buildFeed, type FeedClass } from '../../dev/portal/buildFeed';
-import { COLLECTIONS } from '../../src/constants/collections';
 import type { CampusSettings } from '../../src/types/campus';
-import type { PresenceDocument } from '../../src/types/presence';
-import type { Profile } from '../../src/types/profile';
 import { TEST_DATE } from './time';
 
 /** The acceptance checks' timetable: 09:00–10:00, 11:00–12:00 and 15:00–16:00 on `TEST_DATE`. */
@@ -52,10 +49,9 @@ export async function createStudent(
 }
 
 export async function readProfile({ uid }: { uid: string }) {
-  return (await adminFirestore.collection(COLLECTIONS.profiles).doc(uid).get()).data() as Profile;
+  return (await adminDatabase.profiles.doc(uid).get()).data();
 }
 
 export async function readPresence({ uid }: { uid: string }) {
-  const snapshot = await adminFirestore.collection(COLLECTIONS.presence).doc(uid).get();
-  return snapshot.data() as PresenceDocument;
+  return (await adminDatabase.presence.doc(uid).get()).data();
 }

@@ -1,21 +1,16 @@
 import type { Query } from 'firebase-admin/firestore';
+import * as logger from 'firebase-functions/logger';
 import type { ServerContext } from '../context';
 import type { Database } from '../database';
 import { anonymizeBlocks } from '../friends/blocks';
 import { deleteFriendships } from '../friends/removal';
 import { ignoreMissingUser, type Caller } from './caller';
 
-const DELETE_BATCH_SIZE = 500;
-
 async function deleteMatches(query: Query): Promise<void> {
-  let deletedCount: number;
-  do {
-    const page = await query.select().limit(DELETE_BATCH_SIZE).get();
-    const batch = query.firestore.batch();
-    page.forEach(({ ref }) => batch.delete(ref));
-    if (!page.empty) await batch.commit();
-    deletedCount = page.size;
-  } while (deletedCount === DELETE_BATCH_SIZE);
+  const { docs } = await query.select().get();
+  const writer = query.firestore.bulkWriter();
+  // `close` never rejects, so a failed delete is seen only through its own promise.
+  await Promise.all([...docs.map(({ ref }) => writer.delete(ref)), writer.close()]);
 }
 
 /** After this commit no client or server write for `uid` succeeds, and the student ID is free. */
@@ -66,11 +61,14 @@ export async function requestDeletion(context: ServerContext, { uid }: Caller): 
 /** Finishes every interrupted deletion. One account's failure does not stop the others. */
 export async function sweepDeletions(context: ServerContext): Promise<void> {
   const requests = await context.database.deletionRequests.where('state', '==', 'requested').get();
-  const errors: unknown[] = [];
+  let failureCount = 0;
   for (const { id } of requests.docs) {
-    await deleteAccount(context, id).catch((error: unknown) => errors.push(error));
+    try {
+      await deleteAccount(context, id);
+    } catch (error) {
+      logger.error(`Deleting account ${id} failed`, error);
+      failureCount += 1;
+    }
   }
-  if (errors.length > 0) {
-    throw new AggregateError(errors, `${errors.length} of ${requests.size} deletions failed`);
-  }
+  if (failureCount > 0) throw new Error(`${failureCount} of ${requests.size} deletions failed`);
 }

@@ -45,10 +45,11 @@ export async function unblockStudent(
 ): Promise<null> {
   const query = database.markers.where('ownerId', '==', uid).where('block.id', '==', blockId);
   await database.firestore.runTransaction(async (transaction) => {
-    await readVerifiedProfile(database, uid, transaction);
+    const { qrToken } = await readVerifiedProfile(database, uid, transaction);
     const [marker] = await lockMatches(transaction, query);
     if (marker?.data().block?.id !== blockId) return;
-    transaction.update(marker.ref, { block: FieldValue.delete() });
+    // A code that was issued during the block shows no consent either.
+    transaction.update(marker.ref, { block: FieldValue.delete(), 'removal.qrToken': qrToken });
     transaction.delete(database.blocks.doc(blockId));
   });
   return null;

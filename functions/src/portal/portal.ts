@@ -39,10 +39,7 @@ export function createPortal(
   }
 
   function buildSecretHeaders(header: SecretHeader | null): Record<string, string> {
-    if (!header) return {};
-    const secret = getSecret(header.secretName).trim();
-    if (!secret) throw new PortalError('access_denied', `Secret ${header.secretName} is empty.`);
-    return { [header.name]: secret };
+    return header ? { [header.name]: getSecret(header.secretName).trim() } : {};
   }
 
   async function downloadFeed({ studentId, feedLink }: FeedOwner): Promise<Buffer> {

@@ -1,6 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { Timestamp, type Transaction } from 'firebase-admin/firestore';
 import { toCampusTime } from '../../../src/domain/campusTime';
+import { Failure } from '../../../src/domain/failure';
 import { buildOutlook } from '../../../src/domain/outlook';
 import type { Profile, ProfileSyncFields } from '../../../src/types/profile';
 import type { SyncOutcome } from '../../../src/types/sync';
@@ -128,7 +129,10 @@ export function commitSync(context: ServerContext, attempt: SyncAttempt): Promis
     const commit = { ...context, transaction, profile, startedAt, campusTime };
     if (result instanceof PortalError) return writeFailure(commit, result);
     const outcome = await writeTimetable(commit, result);
-    if (feedLink !== undefined) transaction.set(database.feedLinks.doc(uid), { url: feedLink });
+    if (feedLink === undefined) return outcome;
+    // Throwing rolls the transaction back, so the stored link and its last outcome stay.
+    if (outcome.cause === 'feed_empty') throw new Failure('feed_link_empty');
+    transaction.set(database.feedLinks.doc(uid), { url: feedLink });
     return outcome;
   });
 }

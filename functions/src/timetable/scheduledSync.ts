@@ -1,4 +1,6 @@
 import { FieldPath } from 'firebase-admin/firestore';
+import * as logger from 'firebase-functions/logger';
+import type { Session } from '../../../src/types/timetable';
 import type { ServerContext } from '../context';
 import type { Database } from '../database';
 import { PortalError } from '../portal/portalError';
@@ -10,8 +12,8 @@ import { attemptFetch } from './syncTimetable';
 export const STUDENT_PAGE_SIZE = 100;
 
 /**
- * Calls `visit` with the uid of every verified student, one page at a time. A rejection stops no
- * other call; the rejections are thrown together at the end.
+ * Calls `visit` with the uid of every verified student, one page at a time. A rejection is logged
+ * and stops no other call, but fails the whole run at the end.
  */
 export async function forEachVerifiedStudent(
   database: Database,
@@ -22,16 +24,21 @@ export async function forEachVerifiedStudent(
     .orderBy(FieldPath.documentId())
     .select()
     .limit(STUDENT_PAGE_SIZE);
-  const errors: unknown[] = [];
+  let failureCount = 0;
+
+  function logFailure(uid: string, error: unknown): void {
+    logger.error(`Failed for student ${uid}`, error);
+    failureCount += 1;
+  }
 
   let page = await query.get();
   while (!page.empty) {
     await Promise.all(
-      page.docs.map(({ id }) => visit(id).catch((error: unknown) => errors.push(error))),
+      page.docs.map(({ id }) => visit(id).catch((error: unknown) => logFailure(id, error))),
     );
     page = await query.startAfter(page.docs.at(-1)).get();
   }
-  if (errors.length > 0) throw new AggregateError(errors, `Failed for ${errors.length} students`);
+  if (failureCount > 0) throw new Error(`Failed for ${failureCount} students`);
 }
 
 /** One student's task in a round. It is safe to deliver twice, or after the account is deleted. */
@@ -40,8 +47,13 @@ export async function runScheduledSync(context: ServerContext, uid: string): Pro
   if (profile?.idStatus !== 'verified') return;
   if (!isSyncDue(profile.lastSyncOutcome, context.now())) return rollOutlook(context, uid);
 
-  const attempt = await attemptFetch(context, profile);
-  await commitSync(context, attempt);
-  const fetchedSessions = attempt.result instanceof PortalError ? undefined : attempt.result;
-  await rollOutlook(context, uid, fetchedSessions);
+  let fetchedSessions: Session[] | undefined;
+  try {
+    const attempt = await attemptFetch(context, profile);
+    await commitSync(context, attempt);
+    if (!(attempt.result instanceof PortalError)) fetchedSessions = attempt.result;
+  } finally {
+    // An outlook that stopped moving would show friends "Unknown" within two weeks.
+    await rollOutlook(context, uid, fetchedSessions);
+  }
 }

@@ -2,8 +2,7 @@ import { expect, type Browser, type BrowserContextOptions, type Page } from '@pl
 import { millisecondsInMinute } from 'date-fns/constants';
 import { EXPORTED_APP_URL } from '../../../dev/addresses';
 import { DEV_KEY_PREFIX, parseDevState, type DevState } from '../../../dev/app/devStorage';
-import { adminFirestore } from '../../../dev/backend/admin';
-import { COLLECTIONS } from '../../../src/constants/collections';
+import { adminDatabase } from '../../../dev/backend/admin';
 import { parseTestTime } from '../../support/time';
 import { DEVICE_DEFAULTS } from './browser';
 import { trackFirestoreStreams } from './firestoreStreams';
@@ -55,7 +54,7 @@ function createStandInReaders(page: Page) {
 
   async function waitForPushRegistration() {
     const token = await readState('pushToken');
-    const query = adminFirestore.collection(COLLECTIONS.deviceTokens).where('token', '==', token);
+    const query = adminDatabase.deviceTokens.where('token', '==', token);
     await expect.poll(async () => (await query.get()).size, 'registered push tokens').toBe(1);
   }
 

@@ -1,20 +1,20 @@
 import { getPairId } from '../../../src/domain/friends';
 import type { FriendAction } from '../../../src/types/friends';
-import type { Student } from './students';
+import type { TestCaller } from './callers';
 
-export function getFriendshipReference(first: Student, second: Student) {
+export function getFriendshipReference(first: TestCaller, second: TestCaller) {
   return first.server.database.friendships.doc(getPairId(first.uid, second.uid));
 }
 
-export async function readFriendship(first: Student, second: Student) {
+export async function readFriendship(first: TestCaller, second: TestCaller) {
   return (await getFriendshipReference(first, second).get()).data()!;
 }
 
 /** Applies `action` to `friendshipId`, which defaults to the pair's current friendship. */
 export async function applyAction(
-  actor: Student,
+  actor: TestCaller,
   action: FriendAction,
-  other: Student,
+  other: TestCaller,
   friendshipId?: string,
 ) {
   const target = {
@@ -26,16 +26,16 @@ export async function applyAction(
   return actor.call('respondRequest', { ...target, response: action });
 }
 
-export async function createFriendship(requester: Student, addressee: Student) {
+export async function createFriendship(requester: TestCaller, addressee: TestCaller) {
   await requester.sendRequest(addressee);
   await applyAction(addressee, 'accept', requester);
 }
 
-export async function scanCode(scanner: Student, owner: Student, { confirm = true } = {}) {
+export async function scanCode(scanner: TestCaller, owner: TestCaller, { confirm = true } = {}) {
   const { qrToken } = await owner.readProfile();
   return scanner.call('pairByToken', { token: qrToken, confirm });
 }
 
-export function readFriendCounts(...students: Student[]) {
+export function readFriendCounts(...students: TestCaller[]) {
   return Promise.all(students.map(async (student) => (await student.readProfile()).friendCount));
 }

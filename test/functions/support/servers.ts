@@ -3,9 +3,9 @@ import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
-import { PORTAL_URL } from '../../../dev/addresses';
 import { callFunction, type SignedInAccount } from '../../../dev/backend/accounts';
-import { adminFirestore } from '../../../dev/backend/admin';
+import { adminDatabase } from '../../../dev/backend/admin';
+import { portalClient } from '../../../dev/backend/students';
 import { DEV_CAMPUS } from '../../../dev/campus';
 import { createPortalClient } from '../../../dev/portal/portalClient';
 import { startPortalServer } from '../../../dev/portal/portalServer';
@@ -33,8 +33,8 @@ export interface TestServer {
 
 /** The Functions emulator, over HTTP. Its clock and database are shared with every other test. */
 export const deployedServer: TestServer = {
-  database: openDatabase(adminFirestore),
-  portal: createPortalClient(PORTAL_URL),
+  database: adminDatabase,
+  portal: portalClient,
   call: callFunction,
 };
 

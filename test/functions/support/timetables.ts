@@ -2,7 +2,7 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import type { FeedClass } from '../../../dev/portal/buildFeed';
 import { addDays } from '../../../src/domain/calendar';
 import { START_DATE, type InProcessServer } from './servers';
-import type { Student } from './students';
+import type { TestCaller } from './callers';
 
 /** Mondays, for ten weeks from `START_DATE`. */
 export const LECTURE: FeedClass = {
@@ -31,7 +31,7 @@ export const EXAM: FeedClass = {
 /** Advances the clock, by default just past the rate limit, and runs a manual sync. */
 export function syncAfterDelay(
   server: InProcessServer,
-  student: Student,
+  student: TestCaller,
   delayMs = millisecondsInMinute,
 ) {
   server.clock.now += delayMs;

@@ -1,5 +1,6 @@
 import campusFile from '../../../config/campus.json';
-import { createFunctions, type ServerAdapters } from '../../../functions/src/createFunctions';
+import type { ServerAdapters } from '../../../functions/src/context';
+import { createFunctions } from '../../../functions/src/createFunctions';
 import * as entry from '../../../functions/src/index';
 import { parseCampusSettings } from '../../../src/domain/campusSettings';
 
@@ -8,4 +9,8 @@ const campus = parseCampusSettings(campusFile);
 test('the production entry exports every function that createFunctions returns', () => {
   const functions = createFunctions({ campus } as ServerAdapters);
   expect(Object.keys(entry).sort()).toEqual(Object.keys(functions).sort());
+});
+
+test.each(['copyDisplayName', 'deduplicateDeviceToken'])('%s is deployed with retries', (name) => {
+  expect(entry[name].__endpoint.eventTrigger.retry).toBe(true);
 });

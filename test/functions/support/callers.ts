@@ -13,10 +13,11 @@ interface StudentOptions extends Partial<GoogleLogin> {
   classes?: FeedClass[];
 }
 
-export type Student = Awaited<ReturnType<typeof signInStudent>>;
+/** A student who is bound to one `TestServer`. The helpers of test/support use only the emulator. */
+export type TestCaller = Awaited<ReturnType<typeof signInCaller>>;
 
 /** Signs in a student whom the portal knows and who has not verified their ID. */
-export async function signInStudent(server: TestServer, options: StudentOptions = {}) {
+export async function signInCaller(server: TestServer, options: StudentOptions = {}) {
   const { studentId = createStudentId(), classes = [], isEmailVerified } = options;
   const { email = getCampusEmail(studentId), name = `Name ${createStudentId()}` } = options;
   const { database, portal } = server;
@@ -63,15 +64,15 @@ export async function signInStudent(server: TestServer, options: StudentOptions 
   };
 }
 
-export async function createStudent(server: TestServer, options?: StudentOptions) {
-  const student = await signInStudent(server, options);
+export async function createVerifiedCaller(server: TestServer, options?: StudentOptions) {
+  const student = await signInCaller(server, options);
   await student.verifyId();
   return student;
 }
 
 /** Sequential, because the Functions emulator starts a process for each concurrent call. */
-export async function createStudents(server: TestServer, count: number) {
-  const students: Student[] = [];
-  while (students.length < count) students.push(await createStudent(server));
+export async function createVerifiedCallers(server: TestServer, count: number) {
+  const students: TestCaller[] = [];
+  while (students.length < count) students.push(await createVerifiedCaller(server));
   return students;
 }
