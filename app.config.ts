@@ -5,6 +5,7 @@ import campusFile from './config/campus.json';
 import packageFile from './package.json';
 import { withExactAlarms } from './scripts/configPlugins/withExactAlarms';
 import { withHomeScreenWidgets } from './scripts/configPlugins/withHomeScreenWidgets';
+import { withSingleUseLaunchLink } from './scripts/configPlugins/withSingleUseLaunchLink';
 import { parseCampusSettings } from './src/domain/campusSettings';
 import { parseBuildSettings } from './src/platform/buildSettings';
 import { PALETTES } from './src/theme/palette';
@@ -82,5 +83,5 @@ export default function createAppConfig({ config }: ConfigContext): ExpoConfig {
     plugins: PLUGINS,
     extra: { buildSettings },
   };
-  return withExactAlarms(withHomeScreenWidgets(appConfig, APPLICATION_ID));
+  return withSingleUseLaunchLink(withExactAlarms(withHomeScreenWidgets(appConfig, APPLICATION_ID)));
 }

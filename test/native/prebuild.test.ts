@@ -123,6 +123,12 @@ describe('Android project', () => {
     ]);
   });
 
+  test('a recreated activity drops its launch link before the libraries read it', () => {
+    const activity = readOutput('android/app/src/main/java/edu/example/quadtime/MainActivity.kt');
+
+    expect(activity).toMatch(/fun onCreate.*intent\.setData\(null\).*super\.onCreate/s);
+  });
+
   test('the manifest requests only the permissions that the app uses', () => {
     const requested = manifest['uses-permission'].filter(({ $ }) => $['tools:node'] !== 'remove');
 
