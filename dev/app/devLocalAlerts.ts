@@ -74,6 +74,7 @@ export const devLocalAlerts: LocalAlerts = {
     updateSchedule(omitAlert(readDevState('scheduledAlerts'), alertId));
     return Promise.resolve();
   },
+  cancelAll: () => Promise.resolve(updateSchedule([])),
   dismissAll() {
     writeDevState('deliveredAlerts', []);
     dismissBanner();

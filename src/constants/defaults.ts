@@ -1,4 +1,4 @@
-import type { AccountData, DeviceData } from '../types/account';
+import type { AccountData, DeviceData, FriendData, OwnData } from '../types/account';
 import type { ProfileSettings } from '../types/profile';
 
 export const DEFAULT_PROFILE_SETTINGS: Omit<ProfileSettings, 'displayName'> = {
@@ -20,18 +20,23 @@ export const EMPTY_DEVICE: DeviceData = {
   pendingLink: null,
 };
 
-export const EMPTY_ACCOUNT: AccountData = {
+export const EMPTY_OWN_DATA: OwnData = {
   profile: null,
   override: null,
   timetable: null,
+  queue: [],
+  onboarding: null,
+  changesDismissedAt: 0,
+};
+
+export const EMPTY_FRIEND_DATA: FriendData = {
   friendships: null,
   pinnedIds: [],
   groups: [],
   blocks: null,
   presences: {},
   presenceConfirmedAt: {},
-  queue: [],
-  onboarding: null,
   notifiedEventIds: null,
-  changesDismissedAt: 0,
 };
+
+export const EMPTY_ACCOUNT: AccountData = { ...EMPTY_OWN_DATA, ...EMPTY_FRIEND_DATA };

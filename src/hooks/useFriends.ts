@@ -55,11 +55,7 @@ export function useOwnAvailability(): Availability | undefined {
 
 export function useGapCompanions(gap: FreeGap): GapCompanion[] {
   const { timezone } = useServices().campus;
-  // Left out of the first frame, so that 200 friends do not delay the timetable.
-  const people = useAppStore((state) => (state.isStarted ? selectPeople(state) : null));
+  const people = useAppStore(selectPeople);
   const now = useNow();
-  return useMemo(
-    () => findGapCompanions(gap, people ?? [], now, timezone),
-    [gap, people, now, timezone],
-  );
+  return useMemo(() => findGapCompanions(gap, people, now, timezone), [gap, people, now, timezone]);
 }

@@ -45,7 +45,11 @@ export function useDayPlan(date: CampusDate): DayPlan {
 export function useWeekPlans(date: CampusDate): DayPlan[] {
   const sessions = useAppStore(selectSessions);
   const preferences = useDayPreferences();
-  return listDates(getWeekRange(date)).map((day) => buildDayPlan(sessions ?? [], day, preferences));
+  const { from, to } = getWeekRange(date);
+  return useMemo(
+    () => listDates({ from, to }).map((day) => buildDayPlan(sessions ?? [], day, preferences)),
+    [sessions, from, to, preferences],
+  );
 }
 
 export function useNowAndNext(): NowAndNext {

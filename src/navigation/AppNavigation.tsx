@@ -1,11 +1,11 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
-import { useEffect, useMemo, useState, type ReactNode } from 'react';
-import { CrashBoundary } from '../components/common/CrashBoundary';
-import { useAccountPhase } from '../hooks/useAccount';
-import { useAppStore } from '../hooks/useServices';
-import TodayScreen from '../screens/timetable/TodayScreen';
+import { useMemo, type ReactNode } from 'react';
+import { navigationRef } from '../hooks/rootNavigation';
+import { useEffectAfterPaint } from '../hooks/useEffectAfterPaint';
+import { useAppStore, useServices } from '../hooks/useServices';
 import type { Palette } from '../theme/palette';
 import { usePalette } from '../theme/paletteContext';
+import { AppStack } from './AppStack';
 
 function createNavigationTheme(palette: Palette): Theme {
   return {
@@ -22,31 +22,17 @@ function createNavigationTheme(palette: Palette): Theme {
   };
 }
 
-/** Today alone. It is drawn before the navigators are loaded. */
-function FirstFrame(): ReactNode {
-  return (
-    <CrashBoundary>
-      <TodayScreen />
-    </CrashBoundary>
-  );
-}
-
 export function AppNavigation(): ReactNode {
   const palette = usePalette();
   const theme = useMemo(() => createNavigationTheme(palette), [palette]);
-  const isAccountReady = useAccountPhase() === 'ready';
-  const isStarted = useAppStore((state) => state.isStarted);
   const uid = useAppStore(({ device }) => device.user?.uid);
-  const [navigators, setNavigators] = useState<ReactNode>(null);
-
-  useEffect(() => {
-    if (isStarted) void import('./AppStack').then(({ AppStack }) => setNavigators(<AppStack />));
-  }, [isStarted]);
+  // Starting the services loads Firebase, which would otherwise delay the tabs.
+  useEffectAfterPaint(useServices().start);
 
   return (
     // The key gives each account a new navigation state.
-    <NavigationContainer key={uid} theme={theme}>
-      {navigators ?? (isAccountReady && <FirstFrame />)}
+    <NavigationContainer key={uid} ref={navigationRef} theme={theme}>
+      <AppStack />
     </NavigationContainer>
   );
 }

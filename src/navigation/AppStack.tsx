@@ -3,38 +3,62 @@ import type { ReactNode } from 'react';
 import { useAccountPhase } from '../hooks/useAccount';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { useAppStore } from '../hooks/useServices';
+import { NameStepScreen } from '../screens/auth/NameStepScreen';
+import { NotificationsStepScreen } from '../screens/auth/NotificationsStepScreen';
+import { RestoringScreen } from '../screens/auth/RestoringScreen';
+import { SignInScreen } from '../screens/auth/SignInScreen';
+import { StudentIdStepScreen } from '../screens/auth/StudentIdStepScreen';
+import { AddByIdScreen } from '../screens/friends/AddByIdScreen';
+import { FriendDetailScreen } from '../screens/friends/FriendDetailScreen';
+import { MyQrScreen } from '../screens/friends/MyQrScreen';
+import { PairScreen } from '../screens/friends/PairScreen';
+import { PinOrderScreen } from '../screens/friends/PinOrderScreen';
+import { ScanScreen } from '../screens/friends/ScanScreen';
+import { ChooseFriendsScreen } from '../screens/planner/ChooseFriendsScreen';
+import { FindTimeScreen } from '../screens/planner/FindTimeScreen';
+import { GroupEditorScreen } from '../screens/planner/GroupEditorScreen';
+import { BlockedScreen } from '../screens/settings/BlockedScreen';
+import { DeleteAccountScreen } from '../screens/settings/DeleteAccountScreen';
+import { EditNameScreen } from '../screens/settings/EditNameScreen';
+import { FeedLinkScreen } from '../screens/settings/FeedLinkScreen';
+import { LunchAndGapsScreen } from '../screens/settings/LunchAndGapsScreen';
+import { MyStatusScreen } from '../screens/settings/MyStatusScreen';
+import { PrivacyScreen } from '../screens/settings/PrivacyScreen';
+import { WhatFriendsSeeScreen } from '../screens/settings/WhatFriendsSeeScreen';
+import { WidgetsScreen } from '../screens/settings/WidgetsScreen';
+import { SessionDetailScreen } from '../screens/timetable/SessionDetailScreen';
 import type { StackRoutes } from '../types/routes';
-import { LAZY_SCREENS } from './lazyScreens';
 import { MainTabs } from './MainTabs';
 import { renderScreenLayout } from './screenLayout';
 import { usePendingLink } from './usePendingLink';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
+// With `getComponent` and Metro's inline requires, a screen's module is evaluated when it first opens.
 const MAIN_SCREENS = (
   <>
     <Stack.Screen name="Tabs" component={MainTabs} />
-    <Stack.Screen name="SessionDetail" component={LAZY_SCREENS.SessionDetail} />
-    <Stack.Screen name="FriendDetail" component={LAZY_SCREENS.FriendDetail} />
-    <Stack.Screen name="MyQr" component={LAZY_SCREENS.MyQr} />
-    <Stack.Screen name="Scan" component={LAZY_SCREENS.Scan} />
+    <Stack.Screen name="SessionDetail" getComponent={() => SessionDetailScreen} />
+    <Stack.Screen name="FriendDetail" getComponent={() => FriendDetailScreen} />
+    <Stack.Screen name="MyQr" getComponent={() => MyQrScreen} />
+    <Stack.Screen name="Scan" getComponent={() => ScanScreen} />
     <Stack.Screen
       name="Pair"
-      component={LAZY_SCREENS.Pair}
+      getComponent={() => PairScreen}
       options={{ presentation: 'transparentModal', animation: 'fade' }}
     />
-    <Stack.Screen name="AddById" component={LAZY_SCREENS.AddById} />
-    <Stack.Screen name="PinOrder" component={LAZY_SCREENS.PinOrder} />
-    <Stack.Screen name="FindTime" component={LAZY_SCREENS.FindTime} />
-    <Stack.Screen name="ChooseFriends" component={LAZY_SCREENS.ChooseFriends} />
-    <Stack.Screen name="GroupEditor" component={LAZY_SCREENS.GroupEditor} />
-    <Stack.Screen name="MyStatus" component={LAZY_SCREENS.MyStatus} />
-    <Stack.Screen name="EditName" component={LAZY_SCREENS.EditName} />
-    <Stack.Screen name="LunchAndGaps" component={LAZY_SCREENS.LunchAndGaps} />
-    <Stack.Screen name="WhatFriendsSee" component={LAZY_SCREENS.WhatFriendsSee} />
-    <Stack.Screen name="Blocked" component={LAZY_SCREENS.Blocked} />
-    <Stack.Screen name="Widgets" component={LAZY_SCREENS.Widgets} />
-    <Stack.Screen name="FeedLink" component={LAZY_SCREENS.FeedLink} />
+    <Stack.Screen name="AddById" getComponent={() => AddByIdScreen} />
+    <Stack.Screen name="PinOrder" getComponent={() => PinOrderScreen} />
+    <Stack.Screen name="FindTime" getComponent={() => FindTimeScreen} />
+    <Stack.Screen name="ChooseFriends" getComponent={() => ChooseFriendsScreen} />
+    <Stack.Screen name="GroupEditor" getComponent={() => GroupEditorScreen} />
+    <Stack.Screen name="MyStatus" getComponent={() => MyStatusScreen} />
+    <Stack.Screen name="EditName" getComponent={() => EditNameScreen} />
+    <Stack.Screen name="LunchAndGaps" getComponent={() => LunchAndGapsScreen} />
+    <Stack.Screen name="WhatFriendsSee" getComponent={() => WhatFriendsSeeScreen} />
+    <Stack.Screen name="Blocked" getComponent={() => BlockedScreen} />
+    <Stack.Screen name="Widgets" getComponent={() => WidgetsScreen} />
+    <Stack.Screen name="FeedLink" getComponent={() => FeedLinkScreen} />
   </>
 );
 
@@ -51,23 +75,23 @@ export function AppStack(): ReactNode {
       screenLayout={renderScreenLayout}
       screenOptions={{ headerShown: false, animation }}
     >
-      {phase === 'signedOut' && <Stack.Screen name="SignIn" component={LAZY_SCREENS.SignIn} />}
+      {phase === 'signedOut' && <Stack.Screen name="SignIn" getComponent={() => SignInScreen} />}
       {(step === 'name' || step === 'studentId') && (
         <>
-          <Stack.Screen name="NameStep" component={LAZY_SCREENS.NameStep} />
-          <Stack.Screen name="StudentIdStep" component={LAZY_SCREENS.StudentIdStep} />
+          <Stack.Screen name="NameStep" getComponent={() => NameStepScreen} />
+          <Stack.Screen name="StudentIdStep" getComponent={() => StudentIdStepScreen} />
         </>
       )}
       {step === 'notifications' && (
-        <Stack.Screen name="NotificationsStep" component={LAZY_SCREENS.NotificationsStep} />
+        <Stack.Screen name="NotificationsStep" getComponent={() => NotificationsStepScreen} />
       )}
       {phase === 'restoring' && (
-        <Stack.Screen name="Restoring" component={LAZY_SCREENS.Restoring} />
+        <Stack.Screen name="Restoring" getComponent={() => RestoringScreen} />
       )}
       {phase === 'ready' && MAIN_SCREENS}
       <Stack.Group navigationKey={phase}>
-        <Stack.Screen name="Privacy" component={LAZY_SCREENS.Privacy} />
-        <Stack.Screen name="DeleteAccount" component={LAZY_SCREENS.DeleteAccount} />
+        <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
+        <Stack.Screen name="DeleteAccount" getComponent={() => DeleteAccountScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );

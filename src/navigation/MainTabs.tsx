@@ -4,15 +4,21 @@ import {
 } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { enableScreens } from 'react-native-screens';
 import { Icon } from '../components/common/Icon';
 import { formatCount } from '../domain/formatText';
 import { useUnansweredRequestCount } from '../hooks/useFriends';
-import TodayScreen from '../screens/timetable/TodayScreen';
+import { FriendsScreen } from '../screens/friends/FriendsScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { TodayScreen } from '../screens/timetable/TodayScreen';
+import { WeekScreen } from '../screens/timetable/WeekScreen';
 import { usePalette } from '../theme/paletteContext';
 import { TEXT_STYLES } from '../theme/tokens';
 import type { TabRoutes } from '../types/routes';
-import { LAZY_SCREENS } from './lazyScreens';
 import { renderScreenLayout } from './screenLayout';
+
+// The default on phones. Without it, a browser's keyboard focus can enter an inactive tab.
+enableScreens();
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
@@ -56,13 +62,13 @@ export function MainTabs(): ReactNode {
       screenOptions={({ route }) => getTabOptions(route.name)}
     >
       <Tabs.Screen name="Today" component={TodayScreen} />
-      <Tabs.Screen name="Week" component={LAZY_SCREENS.Week} />
+      <Tabs.Screen name="Week" getComponent={() => WeekScreen} />
       <Tabs.Screen
         name="Friends"
-        component={LAZY_SCREENS.Friends}
+        getComponent={() => FriendsScreen}
         options={requestCount > 0 ? badgeOptions : undefined}
       />
-      <Tabs.Screen name="Settings" component={LAZY_SCREENS.Settings} />
+      <Tabs.Screen name="Settings" getComponent={() => SettingsScreen} />
     </Tabs.Navigator>
   );
 }

@@ -1,6 +1,10 @@
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { CrashBoundary } from '../components/common/CrashBoundary';
 
-export function renderScreenLayout({ children }: { children: ReactElement }): ReactElement {
-  return <CrashBoundary>{children}</CrashBoundary>;
+/** Confines a rendering error to one screen. */
+export function renderScreenLayout({
+  navigation,
+  children,
+}: ComponentProps<typeof CrashBoundary>): ReactElement {
+  return <CrashBoundary navigation={navigation}>{children}</CrashBoundary>;
 }

@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { clearInitialURL, getLinkingURL } from 'expo-linking';
 import { AppState, Linking } from 'react-native';
 import type { Unsubscribe } from '../types/subscriptions';
 
@@ -19,8 +20,16 @@ export function watchForeground(listener: () => void): Unsubscribe {
 
 /** Calls `listener` with the URL that launched the app, then with each URL that opens it. */
 export function watchLinks(listener: (url: string) => void): Unsubscribe {
-  void Linking.getInitialURL().then((url) => url && listener(url));
-  const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
+  function handleUrl(url: string): void {
+    clearInitialURL();
+    listener(url);
+  }
+
+  const subscription = Linking.addEventListener('url', ({ url }) => handleUrl(url));
+  // When Android restores a killed app, React Native's `getInitialURL` returns the link of the
+  // task's first launch and drops the new one. expo-linking records the latest.
+  const launchUrl = getLinkingURL();
+  if (launchUrl) handleUrl(launchUrl);
   return () => subscription.remove();
 }
 

@@ -102,6 +102,7 @@ export function createExpoLocalAlerts(): LocalAlerts {
     schedule: scheduleAlert,
     listScheduledIds,
     cancel: Notifications.cancelScheduledNotificationAsync,
+    cancelAll: Notifications.cancelAllScheduledNotificationsAsync,
     dismissAll: Notifications.dismissAllNotificationsAsync,
     onOpen: subscribeToTaps,
   };

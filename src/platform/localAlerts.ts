@@ -9,6 +9,7 @@ export interface LocalAlerts {
   schedule: (alert: ScheduledAlert) => Promise<void>;
   listScheduledIds: () => Promise<string[]>;
   cancel: (alertId: string) => Promise<void>;
+  cancelAll: () => Promise<void>;
   /** Removes delivered alerts from the notification centre. */
   dismissAll: () => Promise<void>;
   /** Calls `handler` with the link of each tapped alert, including one that launched the app. */

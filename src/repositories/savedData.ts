@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as v from 'valibot';
-import { EMPTY_ACCOUNT, EMPTY_DEVICE } from '../constants/defaults';
+import { EMPTY_DEVICE, EMPTY_FRIEND_DATA, EMPTY_OWN_DATA } from '../constants/defaults';
 import { Failure } from '../domain/failure';
-import type { AccountData, DeviceData } from '../types/account';
+import type { AccountData, DeviceData, FriendData, OwnData } from '../types/account';
 import {
   ACCOUNT_SCHEMAS,
   DEVICE_SCHEMAS,
@@ -35,6 +35,7 @@ async function readField<Value>(
   }
 }
 
+/** Reads the fields that `defaults` has. */
 async function readFields<Data extends object>(
   prefix: string,
   schemas: FieldSchemas<Data>,
@@ -71,8 +72,12 @@ export function writeDeviceData(fields: Partial<DeviceData>): Promise<void> {
   return writeFields(DEVICE_PREFIX, fields);
 }
 
-export function readAccountData(uid: string): Promise<AccountData> {
-  return readFields(getAccountPrefix(uid), ACCOUNT_SCHEMAS, EMPTY_ACCOUNT);
+export function readOwnData(uid: string): Promise<OwnData> {
+  return readFields<OwnData>(getAccountPrefix(uid), ACCOUNT_SCHEMAS, EMPTY_OWN_DATA);
+}
+
+export function readFriendData(uid: string): Promise<FriendData> {
+  return readFields<FriendData>(getAccountPrefix(uid), ACCOUNT_SCHEMAS, EMPTY_FRIEND_DATA);
 }
 
 export function writeAccountData(uid: string, fields: Partial<AccountData>): Promise<void> {

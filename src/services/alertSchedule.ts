@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 import { planAlerts } from '../domain/alertPlan';
 import { watchForeground } from '../platform/deviceEvents';
+import type { AppState } from '../store/appStore';
 import { selectProfile, selectSessions, selectToday, selectUid } from '../store/selectors';
 import type { ScheduledAlert } from '../types/alerts';
 import type { Unsubscribe } from '../types/subscriptions';
@@ -10,11 +11,9 @@ import { combineSubscriptions, observeState } from './subscriptions';
 // The system has one list of scheduled alerts, so concurrent reconciliations would conflict.
 const runExclusive = pLimit(1);
 
-export async function requestAlertPermission({
-  store,
-  localAlerts,
-}: ServiceContext): Promise<void> {
-  store.setState({ alertPermission: await localAlerts.requestPermission() });
+export async function requestAlertPermission(context: ServiceContext): Promise<void> {
+  await context.localAlerts.requestPermission();
+  await reconcileAlerts(context);
 }
 
 function listExpectedAlerts({ store, clock, campus }: ServiceContext): ScheduledAlert[] {
@@ -41,26 +40,17 @@ export function reconcileAlerts(context: ServiceContext): Promise<void> {
   });
 }
 
-async function cancelAllAlerts({ localAlerts }: ServiceContext): Promise<void> {
-  const scheduledIds = await localAlerts.listScheduledIds();
-  await Promise.all(scheduledIds.map((id) => localAlerts.cancel(id)));
+function selectAlertInputs(state: AppState): unknown[] {
+  const { notifyBeforeClass, notifyEveningSummary } = selectProfile(state) ?? {};
+  return [notifyBeforeClass, notifyEveningSummary, selectSessions(state), selectToday(state)];
 }
 
 export function startAlertScheduling(context: ServiceContext): Unsubscribe {
   // A force stop on Android clears the alarms but leaves them listed, so a launch sets them again.
-  runExclusive(cancelAllAlerts, context).catch(logFailure);
+  runExclusive(context.localAlerts.cancelAll).catch(logFailure);
   const updateAlerts = (): void => void reconcileAlerts(context).catch(logFailure);
   return combineSubscriptions([
-    observeState(
-      context.store,
-      (state) => [
-        selectProfile(state),
-        selectSessions(state),
-        selectToday(state),
-        state.alertPermission,
-      ],
-      updateAlerts,
-    ),
+    observeState(context.store, selectAlertInputs, updateAlerts),
     watchForeground(updateAlerts),
   ]);
 }

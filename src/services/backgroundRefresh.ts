@@ -30,7 +30,7 @@ export async function runBackgroundRefresh(
   context: ServiceContext,
   queue: WriteQueue,
 ): Promise<void> {
-  await context.persistence.hydrateStore();
+  await context.persistence.completeHydration();
   context.store.setState({ now: context.clock.now() });
   expireOfflineState(context.store);
 

@@ -3,8 +3,9 @@ import { EMPTY_ACCOUNT } from '../constants/defaults';
 import { Failure } from '../domain/failure';
 import {
   eraseAccountData,
-  readAccountData,
   readDeviceData,
+  readFriendData,
+  readOwnData,
   writeAccountData,
   writeDeviceData,
 } from '../repositories/savedData';
@@ -16,8 +17,10 @@ type AccountUpdate = (account: AccountData) => Partial<AccountData>;
 
 /** Keeps the store's `device` and `account` in device storage. */
 export interface Persistence {
-  /** Fills the store from storage once, then saves each change. */
-  hydrateStore: () => Promise<void>;
+  /** Reads what the first frame needs into the store. Call it once, before anything else. */
+  hydrateOwnData: () => Promise<void>;
+  /** Reads the rest once, and from then on saves each change. */
+  completeHydration: () => Promise<void>;
   /** Resolves when the current state is saved. */
   saveChanges: () => Promise<void>;
   /** Saves an update before the store shows it. If saving fails, nothing changes. */
@@ -53,13 +56,24 @@ export function createPersistence(store: AppStore): Persistence {
     runExclusive(saveChanges).catch((error) => console.warn('Saving the store failed', error));
   }
 
-  async function hydrateStore(): Promise<void> {
-    if (store.getState().isHydrated) return;
+  async function hydrateOwnData(): Promise<void> {
     savedDevice = await readDeviceData();
-    savedAccount = savedDevice.user ? await readAccountData(savedDevice.user.uid) : EMPTY_ACCOUNT;
-    store.setState({ isHydrated: true, device: savedDevice, account: savedAccount });
+    const ownData = savedDevice.user && (await readOwnData(savedDevice.user.uid));
+    savedAccount = { ...savedAccount, ...ownData };
+    store.setState({ hydration: 'ownData', device: savedDevice, account: savedAccount });
+  }
+
+  async function completeHydration(): Promise<void> {
+    if (store.getState().hydration === 'complete') return;
+    const friendData = savedDevice.user && (await readFriendData(savedDevice.user.uid));
+    savedAccount = { ...savedAccount, ...friendData };
+    // Subscribing before the update also saves any change that was made on the first frame.
     store.subscribe(({ device }) => device, scheduleSave);
     store.subscribe(({ account }) => account, scheduleSave);
+    store.setState(({ account }) => ({
+      hydration: 'complete',
+      account: { ...account, ...friendData },
+    }));
   }
 
   async function commitUpdate(uid: string, update: AccountUpdate): Promise<void> {
@@ -73,7 +87,7 @@ export function createPersistence(store: AppStore): Persistence {
     await eraseAccountData({ retainQueueOf: user.uid });
     await writeAccountData(user.uid, data);
     await writeDeviceData({ user });
-    savedAccount = { ...(await readAccountData(user.uid)), ...data };
+    savedAccount = { ...EMPTY_ACCOUNT, ...(await readOwnData(user.uid)), ...data };
     store.setState(({ device }) => ({ device: { ...device, user }, account: savedAccount }));
   }
 
@@ -89,7 +103,8 @@ export function createPersistence(store: AppStore): Persistence {
   }
 
   return {
-    hydrateStore: () => runExclusive(hydrateStore),
+    hydrateOwnData: () => runExclusive(hydrateOwnData),
+    completeHydration: () => runExclusive(completeHydration),
     saveChanges: () => runExclusive(saveChanges),
     commitUpdate: (uid, update) => runExclusive(commitUpdate, uid, update),
     openAccount: (user, data) => runExclusive(openAccount, user, data),

@@ -34,16 +34,24 @@ export function startPushRegistration(context: ServiceContext): Unsubscribe | un
   const { store, pushChannel, localAlerts } = context;
   if (!pushChannel) return undefined;
 
+  let savedToken: string | null = null;
+
+  const saveTokenIfChanged = async (uid: string): Promise<void> => {
+    const token = await pushChannel.register();
+    if (token === savedToken) return;
+    await registerDevice(context, uid, token);
+    if (selectUid(store.getState()) === uid) savedToken = token;
+  };
+
   return combineSubscriptions([
+    store.subscribe(selectUid, () => {
+      savedToken = null;
+    }),
     observeState(
       store,
       (state) => (selectIsLive(state) ? selectUid(state) : null),
       (uid) => {
-        if (uid === null) return;
-        pushChannel
-          .register()
-          .then((token) => registerDevice(context, uid, token))
-          .catch(logFailure);
+        if (uid !== null) saveTokenIfChanged(uid).catch(logFailure);
       },
     ),
     pushChannel.onReceive(({ title, body }) => {

@@ -26,7 +26,9 @@ import { createWriteQueue, type WriteQueue } from './writeQueue';
 /** The app's use cases, as hooks and entry points call them. */
 export interface Services extends Pick<Adapters, 'campus' | 'clock'> {
   store: AppStore;
-  /** Loads Firebase and starts all continuous work. Call it once the store is hydrated. */
+  /** Reads the saved data that the first frame does not need. */
+  completeHydration: () => Promise<void>;
+  /** Loads Firebase and starts all continuous work. Call it after `completeHydration`. */
   start: () => Unsubscribe;
   runBackgroundRefresh: () => Promise<void>;
   enqueueWrite: WriteQueue['enqueueWrite'];
@@ -67,15 +69,14 @@ export function createServices(adapters: Adapters): Services {
   const context = createServiceContext(adapters);
   const { store, persistence, campus, clock } = context;
   const queue = createWriteQueue(context);
-  void persistence.hydrateStore();
+  void persistence.hydrateOwnData();
 
   function openLink(url: string): void {
     if (parseLink(url) === null) return;
-    void persistence.hydrateStore().then(() => updateDevice(store, { pendingLink: url }));
+    void persistence.completeHydration().then(() => updateDevice(store, { pendingLink: url }));
   }
 
   function start(): Unsubscribe {
-    store.setState({ isStarted: true });
     return combineSubscriptions([
       startTicker(context),
       startConnectionMonitor(store),
@@ -96,6 +97,7 @@ export function createServices(adapters: Adapters): Services {
     store,
     campus,
     clock,
+    completeHydration: persistence.completeHydration,
     start,
     runBackgroundRefresh: () => runBackgroundRefresh(context, queue),
     enqueueWrite: queue.enqueueWrite,

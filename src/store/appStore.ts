@@ -12,10 +12,8 @@ export interface Toast {
 }
 
 export interface AppState {
-  /** Whether `device` and `account` have been read from storage. */
-  isHydrated: boolean;
-  /** False during the first frame, which is drawn from saved data alone. */
-  isStarted: boolean;
+  /** How much of `device` and `account` has been read from storage. */
+  hydration: 'none' | 'ownData' | 'complete';
   device: DeviceData;
   /** The data of `device.user`. Empty while signed out. */
   account: AccountData;
@@ -33,8 +31,7 @@ export type AppStore = Mutate<StoreApi<AppState>, [['zustand/subscribeWithSelect
 
 export function createAppStore(now: Instant, timezone: string): AppStore {
   const initialState: AppState = {
-    isHydrated: false,
-    isStarted: false,
+    hydration: 'none',
     device: EMPTY_DEVICE,
     account: EMPTY_ACCOUNT,
     timezone,

@@ -16,8 +16,8 @@ export function selectUid(state: AppState): string | null {
   return state.device.user?.uid ?? null;
 }
 
-export function selectPhase({ isHydrated, device, account }: AppState): AccountPhase {
-  if (!isHydrated) return 'loading';
+export function selectPhase({ hydration, device, account }: AppState): AccountPhase {
+  if (hydration === 'none') return 'loading';
   if (!device.user) return 'signedOut';
   if (account.onboarding) return 'onboarding';
   return account.profile ? 'ready' : 'restoring';

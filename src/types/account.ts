@@ -17,13 +17,23 @@ export interface OnboardingProgress {
   displayName: string;
 }
 
-/** What the device stores for one account. Server data is as last confirmed, without `queue`. */
-export interface AccountData {
+/** The account data that Today's first frame is drawn from. */
+export interface OwnData {
   /** Null until the student ID is verified. */
   profile: Profile | null;
   override: StatusOverride | null;
   /** Null until the first successful sync has been read. */
   timetable: { version: string; sessions: Session[] } | null;
+  /** Writes that the server has not confirmed, oldest first. */
+  queue: Write[];
+  /** Null once onboarding is complete. */
+  onboarding: OnboardingProgress | null;
+  /** Timetable changes detected at or before this time are dismissed. */
+  changesDismissedAt: Instant;
+}
+
+/** The account data that grows with the number of friends. */
+export interface FriendData {
   /** Pending and accepted friendships. Null until first read. */
   friendships: Friendship[] | null;
   pinnedIds: string[];
@@ -34,15 +44,12 @@ export interface AccountData {
   presences: Record<string, FriendPresence>;
   /** By friend uid: when the server last confirmed the entry in `presences`. */
   presenceConfirmedAt: Record<string, Instant>;
-  /** Writes that the server has not confirmed, oldest first. */
-  queue: Write[];
-  /** Null once onboarding is complete. */
-  onboarding: OnboardingProgress | null;
   /** Events that were already notified. Null until the first read sets the baseline. */
   notifiedEventIds: string[] | null;
-  /** Timetable changes detected at or before this time are dismissed. */
-  changesDismissedAt: Instant;
 }
+
+/** What the device stores for one account. Server data is as last confirmed, without `queue`. */
+export type AccountData = OwnData & FriendData;
 
 export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
 export type ThemePreference = (typeof THEME_PREFERENCES)[number];

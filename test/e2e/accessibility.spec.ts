@@ -9,6 +9,8 @@ import {
   tapDialogButton,
 } from './screenHelpers';
 import {
+  adminDatabase,
+  buildFeed,
   createNewStudent,
   createStudent,
   FEED_LINK_CAMPUS,
@@ -19,6 +21,8 @@ import {
   setGroups,
   setPins,
   test,
+  TEST_TIME,
+  THREE_CLASSES,
 } from './support';
 
 const LONG_NAME = 'Maximiliana Wolfeschlegelsteinhausenberg';
@@ -70,16 +74,22 @@ for (const options of DEVICES) {
     });
 
     test('the timetable screens pass the audit', async ({ openDevice }) => {
-      const { page, goOffline } = await openDevice({
-        ...options,
-        student: await createBusyStudent(),
-      });
+      const student = await createBusyStudent();
+      const { page, goOffline } = await openDevice({ ...options, student });
       await getButton(page, '1 friend free').first().waitFor();
       await auditScreen(page, 'today', 'Your day');
       await getButton(page, '1 friend free').first().click();
       await auditScreen(page, 'gap-companions', 'Free with you');
       await tapDialogButton(page, 'Close');
       await auditSubscreen(page, /Algorithms/, 'session-detail', 'Course code');
+      const movedClasses = THREE_CLASSES.map((feedClass) => ({ ...feedClass, room: 'Curie 9' }));
+      await portalClient.setFeed(
+        student.studentId,
+        buildFeed([...movedClasses, { ...THREE_CLASSES[0], date: '2027-01-22' }]),
+      );
+      await tapButton(page, 'Sync timetable');
+      await page.getByText('Your timetable changed').scrollIntoViewIfNeeded();
+      await auditScreen(page, 'today-changes', 'Your timetable changed');
       await openTab(page, 'Week');
       await auditScreen(page, 'week', 'Whole week');
       await goOffline();
@@ -128,7 +138,15 @@ for (const options of DEVICES) {
     });
 
     test('the settings screens pass the audit', async ({ openDevice }) => {
-      const { page } = await openDevice({ ...options, student: await createBusyStudent() });
+      const student = await createBusyStudent();
+      const block = adminDatabase.blocks.doc();
+      await block.set({
+        id: block.id,
+        ownerId: student.uid,
+        label: LONG_NAME,
+        createdAt: TEST_TIME,
+      });
+      const { page } = await openDevice({ ...options, student });
       await openTab(page, 'Settings');
       await chooseOption(page, 'Lunch');
       await auditScreen(page, 'settings', 'Go back to Auto after');
@@ -137,6 +155,7 @@ for (const options of DEVICES) {
       await auditSubscreen(page, /Lunch and gaps/, 'lunch-and-gaps', 'Minimum gap');
       await auditSubscreen(page, 'Widgets', 'widgets', 'Add a widget');
       await auditSubscreen(page, 'Pinned friends', 'pin-order', 'On the widget');
+      await auditSubscreen(page, 'Blocked students', 'blocked', 'Unblock');
       await auditSubscreen(page, 'Delete account', 'delete-account', "can't be undone");
       await openTab(page, 'Today');
       await auditSubscreen(page, /Your status/, 'my-status', 'Share my status');
@@ -160,6 +179,30 @@ for (const options of DEVICES) {
       await auditSubscreen(page, 'Pinned friends', 'pin-order-empty', 'Nobody pinned yet');
       await auditSubscreen(page, 'Blocked students', 'blocked-empty', 'Nobody is blocked');
       await auditSubscreen(page, 'Replace calendar link', 'feed-link', 'Your link is private');
+    });
+
+    test('the recovery screens pass the audit', async ({ openDevice }) => {
+      const student = await createStudent();
+      const { page, launch, goOffline, allowConsoleError } = await openDevice({
+        ...options,
+        student,
+      });
+      await openTab(page, 'Settings');
+      await goOffline();
+      allowConsoleError(/TypeError/);
+      await page.evaluate(() =>
+        window.quadtimeDev.services.store.setState(({ account }) => ({
+          account: { ...account, blocks: [null] },
+        })),
+      );
+      await tapButton(page, 'Blocked students');
+      await auditScreen(page, 'crash', "This screen couldn't open");
+      await page.evaluate(
+        (key) => localStorage.setItem(key, '{'),
+        `quadtime/accounts/${student.uid}/profile`,
+      );
+      await launch();
+      await auditScreen(page, 'restoring-offline', 'Connect to continue');
     });
   });
 }

@@ -2,7 +2,8 @@
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, Linking, RefreshControl } from 'react-native';
+import { clearInitialURL, getLinkingURL } from 'expo-linking';
+import { AccessibilityInfo, Appearance, RefreshControl } from 'react-native';
 import { App } from '../../App';
 import { writeAccountData, writeDeviceData } from '../../src/repositories/savedData';
 import { createServices } from '../../src/services/services';
@@ -16,9 +17,12 @@ import {
 import { createFakeAlerts } from '../unit/support/fakeAlerts';
 import { createFakeServer } from '../unit/support/fakeServer';
 
-jest.mock('../../src/screens/settings/BlockedScreen', () => () => {
-  throw new Error('Simulated rendering error');
-});
+jest.mock('../../src/screens/settings/BlockedScreen', () => ({
+  BlockedScreen() {
+    throw new Error('Simulated rendering error');
+  },
+}));
+jest.mock('expo-linking', () => ({ getLinkingURL: jest.fn(), clearInitialURL: jest.fn() }));
 
 let server;
 
@@ -36,7 +40,7 @@ async function launchApp(adapterOverrides = {}) {
     ...adapterOverrides,
   });
   render(<App services={services} />);
-  // One step each for the saved data, the services, the navigators and the first screen's requests.
+  // One step each for the saved data, the navigators, the services and the first screen's requests.
   for (let step = 0; step < 4; step++) await advanceTime();
 }
 
@@ -47,7 +51,7 @@ async function tapButton(name) {
 
 beforeEach(async () => {
   jest.useFakeTimers({ now: getInstant('09:30') });
-  jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(null);
+  getLinkingURL.mockReturnValue(null);
   server = createFakeServer();
   server.authUid = 'ada';
   server.friendships = [buildFriendship('ada', 'Ben')];
@@ -81,7 +85,7 @@ test('pulling Today down syncs the timetable', async () => {
 });
 
 test("a widget's link opens Friend detail from a cold start, and Back leads to Friends", async () => {
-  Linking.getInitialURL.mockResolvedValue('campusapp://friend/Ben');
+  getLinkingURL.mockReturnValue('campusapp://friend/Ben');
   await launchApp();
   expect(screen.getByRole('heading', { name: 'Ben' })).toBeOnTheScreen();
 
@@ -89,8 +93,26 @@ test("a widget's link opens Friend detail from a cold start, and Back leads to F
   expect(screen.getByRole('heading', { name: 'Friends' })).toBeOnTheScreen();
 });
 
+test('a launch link does not open again when the app is mounted again', async () => {
+  getLinkingURL.mockReturnValue('campusapp://friend/Ben');
+  clearInitialURL.mockImplementationOnce(() => getLinkingURL.mockReturnValue(null));
+  await launchApp();
+  screen.unmount();
+  await launchApp();
+
+  expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen();
+});
+
+test('the chosen theme also applies to what the system draws', async () => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+  await writeDeviceData({ themePreference: 'dark' });
+  await launchApp();
+
+  expect(setColorScheme).toHaveBeenLastCalledWith('dark');
+});
+
 test('a pairing link shows the name in the confirm sheet', async () => {
-  Linking.getInitialURL.mockResolvedValue(`campusapp://pair/${'t'.repeat(32)}`);
+  getLinkingURL.mockReturnValue(`campusapp://pair/${'t'.repeat(32)}`);
   const callFunction = jest.fn(async () => ({ state: 'accepted', name: 'Cy' }));
   await launchApp({ loadBackend: async () => ({ ...server.connect().backend, callFunction }) });
 

@@ -1,13 +1,20 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
+import type { StackNavigation } from '../../hooks/useStackNavigation';
 import { Button } from './Button';
 import { Placeholder } from './Placeholder';
 import { ScreenBody, ScreenFrame } from './Screen';
 
-function CrashFallback({ resetErrorBoundary }: FallbackProps): ReactNode {
-  const navigation = useNavigation();
-  return (
+interface Props {
+  /** Absent outside the navigators. */
+  navigation?: Pick<StackNavigation, 'canGoBack' | 'goBack'>;
+  onError?: () => void;
+  children: ReactNode;
+}
+
+/** Replaces `children` with an explanation when they throw. */
+export function CrashBoundary({ navigation, onError, children }: Props): ReactNode {
+  const renderFallback = ({ resetErrorBoundary }: FallbackProps): ReactNode => (
     <ScreenFrame>
       <ScreenBody>
         <Placeholder
@@ -17,16 +24,16 @@ function CrashFallback({ resetErrorBoundary }: FallbackProps): ReactNode {
           message="Nothing you saved is lost."
         >
           <Button label="Try again" onPress={resetErrorBoundary} />
-          {navigation.canGoBack() && (
+          {navigation?.canGoBack() && (
             <Button variant="outlined" label="Go back" onPress={() => navigation.goBack()} />
           )}
         </Placeholder>
       </ScreenBody>
     </ScreenFrame>
   );
-}
-
-/** Confines a rendering error to one screen. */
-export function CrashBoundary({ children }: { children: ReactNode }): ReactNode {
-  return <ErrorBoundary FallbackComponent={CrashFallback}>{children}</ErrorBoundary>;
+  return (
+    <ErrorBoundary fallbackRender={renderFallback} onError={onError}>
+      {children}
+    </ErrorBoundary>
+  );
 }

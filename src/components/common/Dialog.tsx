@@ -10,11 +10,19 @@ interface DialogProps {
   title: string;
   onClose: () => void;
   closeLabel?: string;
+  /** The main button. It stays in view when the content scrolls. */
+  action?: ReactNode;
   children: ReactNode;
 }
 
 /** A modal card. It is visible for as long as it is mounted. */
-export function Dialog({ title, onClose, closeLabel = 'Close', children }: DialogProps): ReactNode {
+export function Dialog({
+  title,
+  onClose,
+  closeLabel = 'Close',
+  action,
+  children,
+}: DialogProps): ReactNode {
   const palette = usePalette();
   return (
     <Modal
@@ -32,6 +40,7 @@ export function Dialog({ title, onClose, closeLabel = 'Close', children }: Dialo
             </Typography>
             {children}
           </ScrollView>
+          {action}
           <Button variant="outlined" label={closeLabel} onPress={onClose} />
         </Card>
       </View>
@@ -56,9 +65,13 @@ export function Confirmation(props: ConfirmationProps): ReactNode {
     onConfirm();
   };
   return (
-    <Dialog title={title} closeLabel="Cancel" onClose={onClose}>
+    <Dialog
+      title={title}
+      closeLabel="Cancel"
+      onClose={onClose}
+      action={<Button tone="danger" label={confirmLabel} onPress={handleConfirm} />}
+    >
       <Typography tone="neutral">{message}</Typography>
-      <Button tone="danger" label={confirmLabel} onPress={handleConfirm} />
     </Dialog>
   );
 }

@@ -29,11 +29,18 @@ export function ScreenFrame({ hasTabBar, children }: FrameProps): ReactNode {
     // Android draws edge to edge and does not resize the window, so it needs the padding too.
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard covers the bottom inset, so that padding must not count twice.
+      keyboardVerticalOffset={-safeArea.paddingBottom}
       style={[styles.fill, { backgroundColor: palette.page }]}
     >
       <View style={[styles.column, safeArea]}>{children}</View>
     </KeyboardAvoidingView>
   );
+}
+
+function BackButton(): ReactNode {
+  const navigation = useNavigation();
+  return <IconButton icon="chevron-back" label="Back" onPress={() => navigation.goBack()} />;
 }
 
 interface ScreenProps extends FrameProps {
@@ -44,13 +51,10 @@ interface ScreenProps extends FrameProps {
 
 /** A frame with a header. Any screen without the tab bar has a back button. */
 export function Screen({ title, caption, actions, hasTabBar, children }: ScreenProps): ReactNode {
-  const navigation = useNavigation();
   return (
     <ScreenFrame hasTabBar={hasTabBar}>
       <Row style={styles.header}>
-        {!hasTabBar && (
-          <IconButton icon="chevron-back" label="Back" onPress={() => navigation.goBack()} />
-        )}
+        {!hasTabBar && <BackButton />}
         <Column fill>
           <Typography role="heading" variant={hasTabBar ? 'display' : 'title'} compact>
             {title}
@@ -79,7 +83,7 @@ export function ScreenBody(props: ScrollViewProps): ReactNode {
   );
 }
 
-/** Holds a screen's main action below its scrolling body. */
+/** Holds a screen's main action and that action's error, in view above the keyboard. */
 export function ScreenFooter({ children }: { children: ReactNode }): ReactNode {
   return <View style={styles.footer}>{children}</View>;
 }

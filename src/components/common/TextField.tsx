@@ -26,7 +26,6 @@ export function TextField({ label, inlineLabel, hint, error, ...inputProps }: Pr
         aria-label={label}
         placeholder={inlineLabel ? label : undefined}
         placeholderTextColor={palette.tones.neutral.color}
-        keyboardAppearance={palette.scheme}
         autoCorrect={false}
         {...inputProps}
         style={[styles.input, { backgroundColor: palette.card, borderColor, color: palette.text }]}

@@ -11,7 +11,13 @@ export function SlotDialog({ slot, onClose }: { slot: Slot; onClose: () => void 
   const { free, busy, unknown } = slot;
   const shareSlot = useShareSlot();
   return (
-    <Dialog title={formatSlot(slot)} onClose={onClose}>
+    <Dialog
+      title={formatSlot(slot)}
+      onClose={onClose}
+      action={
+        <Button icon="share-outline" label="Share this time" onPress={() => shareSlot(slot)} />
+      }
+    >
       <ListCard>
         {free.length > 0 && (
           <ListRow icon="cafe" tone="free" title="Free" subtitle={formatNames(free)} />
@@ -26,7 +32,6 @@ export function SlotDialog({ slot, onClose }: { slot: Slot; onClose: () => void 
           />
         )}
       </ListCard>
-      <Button icon="share-outline" label="Share this time" onPress={() => shareSlot(slot)} />
     </Dialog>
   );
 }

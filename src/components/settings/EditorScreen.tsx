@@ -22,9 +22,9 @@ export function EditorScreen({ title, form, offlineText, children }: Props): Rea
       <ScreenBody>
         <OfflineNotice text={offlineText} />
         {children}
-        <Notice text={form.errorText} />
       </ScreenBody>
       <ScreenFooter>
+        <Notice text={form.errorText} />
         <Button label="Save" {...form.submitProps} />
       </ScreenFooter>
       <DiscardGuard

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { openScreen } from '../../hooks/rootNavigation';
 import { useIsHiddenFromFriends } from '../../hooks/useAccount';
-import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useOwnStatus } from '../../hooks/useStatus';
 import { SPACING } from '../../theme/tokens';
 import { Card } from '../common/Card';
@@ -13,13 +13,12 @@ import { Typography } from '../common/Typography';
 import { getStatusLabel, StatusLine } from './StatusLine';
 
 export function OwnStatusButton(): ReactNode {
-  const navigation = useStackNavigation();
   const status = useOwnStatus();
   const isHidden = useIsHiddenFromFriends();
   return (
     <Touchable
       aria-label={`Your status: ${getStatusLabel(status)}${isHidden ? ', not shared' : ''}`}
-      onPress={() => navigation.navigate('MyStatus')}
+      onPress={() => openScreen('MyStatus')}
     >
       <Card style={styles.card}>
         <Row wrap fill>

@@ -2,8 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { formatCount } from '../../domain/formatText';
 import { formatInterval } from '../../domain/formatTime';
+import { openScreen } from '../../hooks/rootNavigation';
 import { useGapCompanions } from '../../hooks/useFriends';
-import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { SPACING } from '../../theme/tokens';
 import type { FreeGap } from '../../types/timetable';
 import { Avatar } from '../common/Avatar';
@@ -20,14 +20,13 @@ const THREE_AVATAR_WIDTH = 375;
 
 /** The friends who are also free during `gap`. A tap lists them with their overlaps. */
 export function GapCompanions({ gap }: { gap: FreeGap }): ReactNode {
-  const navigation = useStackNavigation();
   const companions = useGapCompanions(gap);
   const avatarCount = useWindowDimensions().width < THREE_AVATAR_WIDTH ? 2 : 3;
   const [isListOpen, setIsListOpen] = useState(false);
 
   function openFriend(friendId: string): void {
     setIsListOpen(false);
-    navigation.navigate('FriendDetail', { friendId });
+    openScreen('FriendDetail', { friendId });
   }
 
   if (companions.length === 0) return null;

@@ -4,8 +4,8 @@ import { CLASS_KIND_LABELS } from '../../constants/messages';
 import { joinDetails } from '../../domain/formatText';
 import { formatDuration, formatInterval } from '../../domain/formatTime';
 import { getDuration } from '../../domain/intervals';
+import { openScreen } from '../../hooks/rootNavigation';
 import { useClassProgress } from '../../hooks/useSchedule';
-import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { getAccentColor } from '../../theme/palette';
 import { usePalette } from '../../theme/paletteContext';
 import { SPACING } from '../../theme/tokens';
@@ -42,17 +42,13 @@ interface Props {
 
 export function OccurrenceCard({ occurrence, hasClash }: Props): ReactNode {
   const { externalId, date, courseCode, title, room, lecturer } = occurrence;
-  const navigation = useStackNavigation();
   const palette = usePalette();
   const progress = useClassProgress(occurrence);
   const highlight = palette.tones[progress === 'current' ? 'free' : 'brand'].color;
   const stripeColor = getAccentColor(palette, courseCode || title);
 
   return (
-    <Touchable
-      testID="class"
-      onPress={() => navigation.navigate('SessionDetail', { externalId, date })}
-    >
+    <Touchable testID="class" onPress={() => openScreen('SessionDetail', { externalId, date })}>
       <Card style={[styles.card, progress && { borderColor: highlight }]}>
         <View style={[styles.stripe, { backgroundColor: stripeColor }]} />
         <Row wrap spaceBetween>

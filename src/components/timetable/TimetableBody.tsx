@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { RefreshControl } from 'react-native';
+import { openScreen } from '../../hooks/rootNavigation';
 import { useIsDisconnected, useProfile } from '../../hooks/useAccount';
 import { useInstantText } from '../../hooks/useCampusTime';
 import { useHasTimetable } from '../../hooks/useSchedule';
-import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useSync } from '../../hooks/useSync';
 import { usePalette } from '../../theme/paletteContext';
 import { Button } from '../common/Button';
@@ -13,14 +13,9 @@ import { LoadingPlaceholder, Placeholder } from '../common/Placeholder';
 import { ScreenBody } from '../common/Screen';
 
 function RecoveryButton(): ReactNode {
-  const navigation = useStackNavigation();
   const { syncNow, isSyncing, needsFeedLink } = useSync();
   return needsFeedLink ? (
-    <Button
-      variant="outlined"
-      label="Add a new link"
-      onPress={() => navigation.navigate('FeedLink')}
-    />
+    <Button variant="outlined" label="Add a new link" onPress={() => openScreen('FeedLink')} />
   ) : (
     <Button variant="outlined" label="Try again" busy={isSyncing} onPress={syncNow} />
   );

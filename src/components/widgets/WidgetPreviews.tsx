@@ -18,7 +18,7 @@ import { Column, Row } from '../common/Flex';
 import { Pill } from '../common/Pill';
 import { Typography } from '../common/Typography';
 
-function Caption({ text }: { text: string }): ReactNode {
+function WidgetCaption({ text }: { text: string }): ReactNode {
   if (text === '') return null;
   return (
     <Typography variant="caption" tone="neutral">
@@ -35,7 +35,7 @@ function FriendRowPreview({ row }: { row: WidgetFriendRow }): ReactNode {
       </Typography>
       <Row wrap>
         <Pill label={row.label} tone={STATUS_TONES[row.kind]} />
-        <Caption text={row.untilText} />
+        <WidgetCaption text={row.untilText} />
       </Row>
     </Row>
   );
@@ -54,7 +54,7 @@ function ClassRowPreview({ row }: { row: WidgetClassRow }): ReactNode {
         <Typography variant="smallStrong" numberOfLines={1}>
           {row.title}
         </Typography>
-        <Caption text={row.detailText} />
+        <WidgetCaption text={row.detailText} />
       </Column>
     </Row>
   );
@@ -68,7 +68,7 @@ function WidgetCard({ content }: { content: WidgetContent }): ReactNode {
         <Typography variant="captionStrong" tone="brand">
           {title}
         </Typography>
-        <Caption text={caption} />
+        <WidgetCaption text={caption} />
       </Row>
       {body.type === 'message' && (
         <Typography variant="smallStrong" tone="neutral" centered style={styles.message}>

@@ -8,7 +8,7 @@ import { useForm } from '../../hooks/useForm';
 import { useAppStore, useServices } from '../../hooks/useServices';
 import type { StackScreenProps } from '../../types/routes';
 
-export default function NameStepScreen({ navigation }: StackScreenProps<'NameStep'>): ReactNode {
+export function NameStepScreen({ navigation }: StackScreenProps<'NameStep'>): ReactNode {
   const { onboarding } = useServices();
   const savedName = useAppStore(({ account }) => account.onboarding?.displayName ?? '');
   const form = useForm({

@@ -9,7 +9,7 @@ import { CLASS_ALERT_LEAD_MINUTES } from '../../constants/limits';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
 
-export default function NotificationsStepScreen(): ReactNode {
+export function NotificationsStepScreen(): ReactNode {
   const finish = useAction(useServices().onboarding.finish);
   const buttons = (
     <>

@@ -6,7 +6,7 @@ import { useIsDisconnected } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
 
-export default function RestoringScreen(): ReactNode {
+export function RestoringScreen(): ReactNode {
   const isDisconnected = useIsDisconnected();
   const signOut = useAction(useServices().account.signOut);
   return (

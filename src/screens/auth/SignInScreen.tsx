@@ -13,7 +13,7 @@ import { useServices } from '../../hooks/useServices';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import type { StackScreenProps } from '../../types/routes';
 
-export default function SignInScreen({ navigation }: StackScreenProps<'SignIn'>): ReactNode {
+export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>): ReactNode {
   const { account, campus } = useServices();
   const signIn = useAction(account.signIn);
   return (

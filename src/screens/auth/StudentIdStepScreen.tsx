@@ -14,9 +14,7 @@ import { useForm } from '../../hooks/useForm';
 import { useAppStore, useServices } from '../../hooks/useServices';
 import type { StackScreenProps } from '../../types/routes';
 
-export default function StudentIdStepScreen({
-  navigation,
-}: StackScreenProps<'StudentIdStep'>): ReactNode {
+export function StudentIdStepScreen({ navigation }: StackScreenProps<'StudentIdStep'>): ReactNode {
   const { onboarding, account, campus } = useServices();
   const displayName = useAppStore((state) => state.account.onboarding?.displayName ?? '');
   const email = useAppStore(({ device }) => device.user?.email);
@@ -38,13 +36,15 @@ export default function StudentIdStepScreen({
       description={`We check it with the ${campus.name} portal, then bring in your timetable.`}
       onBack={() => navigation.popTo('NameStep')}
       footer={
-        <Button label={isRetryable(form.errorReason) ? 'Retry' : 'Next'} {...form.submitProps} />
+        <>
+          <Notice text={form.errorText} />
+          <Button label={isRetryable(form.errorReason) ? 'Retry' : 'Next'} {...form.submitProps} />
+        </>
       }
     >
       <OfflineNotice text="Checking your ID needs a connection." />
       <StudentIdField {...form.getFieldProps('studentId')} />
       {needsFeedLink && <FeedLinkField {...form.getFieldProps('feedLink')} />}
-      <Notice text={form.errorText} />
       <ListCard>
         <LinkRow
           icon="swap-horizontal"

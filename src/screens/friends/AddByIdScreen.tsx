@@ -10,7 +10,7 @@ import { useForm } from '../../hooks/useForm';
 import { useServices } from '../../hooks/useServices';
 import type { StackScreenProps } from '../../types/routes';
 
-export default function AddByIdScreen({ navigation }: StackScreenProps<'AddById'>): ReactNode {
+export function AddByIdScreen({ navigation }: StackScreenProps<'AddById'>): ReactNode {
   const { friends, toast, campus } = useServices();
   const form = useForm({
     initialValues: { studentId: '' },
@@ -34,9 +34,9 @@ export default function AddByIdScreen({ navigation }: StackScreenProps<'AddById'
           They get a request with your name. Neither of you sees a status until they accept.
         </Typography>
         <StudentIdField {...form.getFieldProps('studentId')} />
-        <Notice text={form.errorText} />
       </ScreenBody>
       <ScreenFooter>
+        <Notice text={form.errorText} />
         <Button label="Send request" {...form.submitProps} />
       </ScreenFooter>
     </Screen>

@@ -17,7 +17,7 @@ import { useFriends, useHasFriendList } from '../../hooks/useFriends';
 import { useFriendStatus } from '../../hooks/useStatus';
 import type { StackScreenProps } from '../../types/routes';
 
-export default function FriendDetailScreen({
+export function FriendDetailScreen({
   route,
   navigation,
 }: StackScreenProps<'FriendDetail'>): ReactNode {

@@ -21,7 +21,7 @@ function renderFriend({ item }: { item: Friend }): ReactElement {
   return <FriendRow {...item} />;
 }
 
-export default function FriendsScreen(): ReactNode {
+export function FriendsScreen(): ReactNode {
   const navigation = useStackNavigation();
   const friends = useFriends();
   const freeIds = useFreeFriendIds();

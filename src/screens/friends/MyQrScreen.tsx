@@ -18,7 +18,7 @@ import { RADIUS, SPACING } from '../../theme/tokens';
 
 const QR_SIZE = 204;
 
-export default function MyQrScreen(): ReactNode {
+export function MyQrScreen(): ReactNode {
   const { friends, toast } = useServices();
   const { displayName, qrToken } = useProfile();
   const [isConfirming, setIsConfirming] = useState(false);

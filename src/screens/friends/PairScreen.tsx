@@ -11,7 +11,7 @@ import { PAGE_MARGIN, RADIUS } from '../../theme/tokens';
 import type { StackScreenProps } from '../../types/routes';
 
 /** The confirm sheet for a scanned code or an opened pairing link. */
-export default function PairScreen({ route, navigation }: StackScreenProps<'Pair'>): ReactNode {
+export function PairScreen({ route, navigation }: StackScreenProps<'Pair'>): ReactNode {
   const { token } = route.params;
   const palette = usePalette();
   const insets = useSafeAreaInsets();

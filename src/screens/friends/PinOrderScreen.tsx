@@ -11,7 +11,7 @@ import { usePinnedFriends } from '../../hooks/useFriends';
 import { useWrite } from '../../hooks/useWrite';
 import type { StackScreenProps } from '../../types/routes';
 
-export default function PinOrderScreen({ navigation }: StackScreenProps<'PinOrder'>): ReactNode {
+export function PinOrderScreen({ navigation }: StackScreenProps<'PinOrder'>): ReactNode {
   const friends = usePinnedFriends();
   const enqueueWrite = useWrite();
   const movePin = (friendId: string, toIndex: number): void =>

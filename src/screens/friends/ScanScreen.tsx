@@ -9,7 +9,7 @@ import { useOpenSystemSettings } from '../../hooks/useOpenSystemSettings';
 import { watchForeground } from '../../platform/deviceEvents';
 import type { StackScreenProps } from '../../types/routes';
 
-export default function ScanScreen({ navigation }: StackScreenProps<'Scan'>): ReactNode {
+export function ScanScreen({ navigation }: StackScreenProps<'Scan'>): ReactNode {
   const [permission, , refreshPermission] = useCameraPermissions({ request: true });
   const openSystemSettings = useOpenSystemSettings();
   // The student may return from the system settings with the permission granted.

@@ -4,7 +4,7 @@ import { Screen, ScreenFooter } from '../../components/common/Screen';
 import { FriendPicker } from '../../components/planner/FriendPicker';
 import type { StackScreenProps } from '../../types/routes';
 
-export default function ChooseFriendsScreen({
+export function ChooseFriendsScreen({
   route,
   navigation,
 }: StackScreenProps<'ChooseFriends'>): ReactNode {

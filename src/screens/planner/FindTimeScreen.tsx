@@ -16,10 +16,7 @@ import type { StackScreenProps } from '../../types/routes';
 
 const DURATION_OPTIONS = [30, 60, 90, 120, 180];
 
-export default function FindTimeScreen({
-  route,
-  navigation,
-}: StackScreenProps<'FindTime'>): ReactNode {
+export function FindTimeScreen({ route, navigation }: StackScreenProps<'FindTime'>): ReactNode {
   const group = useGroups().find(({ id }) => id === route.params.groupId);
   const [durationMinutes, setDurationMinutes] = useState(60);
   const friendIds = group?.memberIds ?? route.params.friendIds;

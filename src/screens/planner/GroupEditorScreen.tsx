@@ -16,7 +16,7 @@ import { useGroups } from '../../hooks/useFriends';
 import { useServices } from '../../hooks/useServices';
 import type { StackScreenProps } from '../../types/routes';
 
-export default function GroupEditorScreen({
+export function GroupEditorScreen({
   route,
   navigation,
 }: StackScreenProps<'GroupEditor'>): ReactNode {

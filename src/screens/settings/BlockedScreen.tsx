@@ -55,7 +55,7 @@ function BlockList(): ReactNode {
   );
 }
 
-export default function BlockedScreen(): ReactNode {
+export function BlockedScreen(): ReactNode {
   return (
     <Screen title="Blocked students">
       <ScreenBody>

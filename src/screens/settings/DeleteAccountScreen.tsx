@@ -11,7 +11,7 @@ import { useServices } from '../../hooks/useServices';
 
 const CONFIRMATION_WORD = 'DELETE';
 
-export default function DeleteAccountScreen(): ReactNode {
+export function DeleteAccountScreen(): ReactNode {
   const deletion = useAction(useServices().account.delete);
   const [typedText, setTypedText] = useState('');
   const isConfirmed = typedText.trim().toUpperCase() === CONFIRMATION_WORD;
@@ -39,9 +39,9 @@ export default function DeleteAccountScreen(): ReactNode {
           value={typedText}
           onChangeText={setTypedText}
         />
-        <Notice text={deletion.errorText} />
       </ScreenBody>
       <ScreenFooter>
+        <Notice text={deletion.errorText} />
         <Button
           tone="danger"
           label="Delete my account"

@@ -6,7 +6,7 @@ import { useProfile } from '../../hooks/useAccount';
 import { useForm } from '../../hooks/useForm';
 import { useServices } from '../../hooks/useServices';
 
-export default function EditNameScreen(): ReactNode {
+export function EditNameScreen(): ReactNode {
   const { enqueueWrite } = useServices();
   const { displayName } = useProfile();
   const form = useForm({

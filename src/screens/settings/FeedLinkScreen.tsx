@@ -6,7 +6,7 @@ import { feedLinkSchema } from '../../domain/inputSchemas';
 import { useForm } from '../../hooks/useForm';
 import { useServices } from '../../hooks/useServices';
 
-export default function FeedLinkScreen(): ReactNode {
+export function FeedLinkScreen(): ReactNode {
   const { timetable, toast } = useServices();
   const form = useForm({
     initialValues: { feedLink: '' },

@@ -13,7 +13,7 @@ import { useUpdateSettings } from '../../hooks/useWrite';
 const LUNCH_STEP_MINUTES = 15;
 const GAP_STEP_MINUTES = 5;
 
-export default function LunchAndGapsScreen(): ReactNode {
+export function LunchAndGapsScreen(): ReactNode {
   const { lunchStart, lunchEnd, minGapMinutes } = useDayPreferences();
   const updateSettings = useUpdateSettings();
   // Both ends are written together, so the window stays valid whatever the server holds.

@@ -4,7 +4,7 @@ import { Screen, ScreenBody } from '../../components/common/Screen';
 import { OverridePicker } from '../../components/status/OverridePicker';
 import { SharingControls } from '../../components/status/SharingControls';
 
-export default function MyStatusScreen(): ReactNode {
+export function MyStatusScreen(): ReactNode {
   return (
     <Screen title="Your status">
       <ScreenBody>

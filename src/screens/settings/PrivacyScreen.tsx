@@ -33,7 +33,7 @@ const TOPICS = [
   },
 ];
 
-export default function PrivacyScreen({ navigation }: StackScreenProps<'Privacy'>): ReactNode {
+export function PrivacyScreen({ navigation }: StackScreenProps<'Privacy'>): ReactNode {
   const isSignedIn = useAccountPhase() !== 'signedOut';
   return (
     <Screen title="Privacy">

@@ -17,7 +17,7 @@ import { THEME_PREFERENCES } from '../../types/account';
 
 const THEME_LABELS = { system: 'System', light: 'Light', dark: 'Dark' };
 
-export default function SettingsScreen(): ReactNode {
+export function SettingsScreen(): ReactNode {
   const navigation = useStackNavigation();
   const { device, campus } = useServices();
   const themePreference = useAppStore((state) => state.device.themePreference);

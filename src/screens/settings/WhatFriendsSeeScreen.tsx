@@ -17,7 +17,7 @@ import { useNow, useToday } from '../../hooks/useCampusTime';
 import { useOwnAvailability } from '../../hooks/useFriends';
 import { useServices } from '../../hooks/useServices';
 
-export default function WhatFriendsSeeScreen(): ReactNode {
+export function WhatFriendsSeeScreen(): ReactNode {
   const { timezone } = useServices().campus;
   const { displayName } = useProfile();
   const availability = useOwnAvailability();

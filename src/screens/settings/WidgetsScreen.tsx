@@ -17,7 +17,7 @@ const STEPS = [
     : ['Tap Widgets and find Quadtime.', 'Drag a widget to where you want it.']),
 ];
 
-export default function WidgetsScreen({ navigation }: StackScreenProps<'Widgets'>): ReactNode {
+export function WidgetsScreen({ navigation }: StackScreenProps<'Widgets'>): ReactNode {
   const timelines = useWidgetTimelines();
   const now = useNow();
   return (

@@ -45,9 +45,7 @@ function SessionDetails({ occurrence }: { occurrence: Occurrence }): ReactNode {
   );
 }
 
-export default function SessionDetailScreen({
-  route,
-}: StackScreenProps<'SessionDetail'>): ReactNode {
+export function SessionDetailScreen({ route }: StackScreenProps<'SessionDetail'>): ReactNode {
   const { date, externalId } = route.params;
   const occurrence = useDayPlan(date).classes.find((item) => item.externalId === externalId);
   return (

@@ -21,7 +21,7 @@ function SyncButton(): ReactNode {
   );
 }
 
-export default function TodayScreen(): ReactNode {
+export function TodayScreen(): ReactNode {
   const today = useToday();
   const plan = useDayPlan(today);
   const caption = joinDetails(formatCampusDate(today, 'long'), useCampusTimeLabel());

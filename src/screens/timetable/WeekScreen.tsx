@@ -6,21 +6,24 @@ import { DayPicker } from '../../components/timetable/DayPicker';
 import { DayTimeline } from '../../components/timetable/DayTimeline';
 import { TimetableBody } from '../../components/timetable/TimetableBody';
 import { TotalsCard } from '../../components/timetable/TotalsCard';
+import type { DayPlan } from '../../domain/dayPlan';
 import { joinDetails } from '../../domain/formatText';
 import { formatCampusDate, formatWeekday } from '../../domain/formatTime';
 import { useCampusTimeLabel, useToday } from '../../hooks/useCampusTime';
-import { useDayPlan, useWeekPlans } from '../../hooks/useSchedule';
+import { useWeekPlans } from '../../hooks/useSchedule';
 import type { TabRoutes } from '../../types/routes';
 import type { CampusDate } from '../../types/time';
 
-export default function WeekScreen({
+export function WeekScreen({
   route,
   navigation,
 }: BottomTabScreenProps<TabRoutes, 'Week'>): ReactNode {
   const today = useToday();
   const selectedDate = route.params?.date ?? today;
-  const plan = useDayPlan(selectedDate);
   const weekPlans = useWeekPlans(selectedDate);
+  const findPlan = (date: CampusDate): DayPlan | undefined =>
+    weekPlans.find((day) => day.date === date);
+  const plan = findPlan(selectedDate);
   const caption = joinDetails(formatCampusDate(selectedDate, 'long'), useCampusTimeLabel());
 
   function selectDate(date: CampusDate): void {
@@ -41,13 +44,13 @@ export default function WeekScreen({
       <TimetableBody>
         <DayPicker
           selectedDate={selectedDate}
-          countClasses={(date) => weekPlans.find((day) => day.date === date)?.classes.length}
+          countClasses={(date) => findPlan(date)?.classes.length}
           onSelect={selectDate}
         />
-        {plan.classes.length > 0 && (
+        {plan && plan.classes.length > 0 && (
           <TotalsCard title={formatWeekday(selectedDate, 'long')} plans={[plan]} />
         )}
-        <DayTimeline plan={plan} emptyTitle="No classes" />
+        {plan && <DayTimeline plan={plan} emptyTitle="No classes" />}
         <TotalsCard title="Whole week" plans={weekPlans} />
       </TimetableBody>
     </Screen>

@@ -80,6 +80,19 @@ describe('class alerts', () => {
     expect(device.alerts.scheduled).toHaveLength(2);
   });
 
+  test('a launch reads the scheduled alerts once', async () => {
+    const listScheduledIds = jest.spyOn(device.alerts, 'listScheduledIds');
+    await device.restart();
+    await advanceTime();
+    expect(listScheduledIds).toHaveBeenCalledTimes(1);
+  });
+
+  test('an unrelated profile change does not read the scheduled alerts', async () => {
+    const listScheduledIds = jest.spyOn(device.alerts, 'listScheduledIds');
+    await changeServer(() => (device.ada.profile.displayName = 'Ada L'));
+    expect(listScheduledIds).not.toHaveBeenCalled();
+  });
+
   test('a returning student on a new phone is asked for the permission', async () => {
     await runToCompletion(device.services.account.signOut());
     device.alerts.permission = 'undetermined';
@@ -158,6 +171,20 @@ describe('with a push channel', () => {
     expect(Object.values(device.server.deviceTokens)).toMatchObject([
       { profileId: 'ada', token: 'token-1' },
     ]);
+  });
+
+  test('reconnecting does not write an unchanged token again', async () => {
+    const saveDeviceToken = jest.spyOn(device.backend, 'saveDeviceToken');
+    await device.setConnected(false);
+    await device.setConnected(true);
+    await advanceTime();
+    expect(saveDeviceToken).not.toHaveBeenCalled();
+  });
+
+  test('signing in again registers the same token again', async () => {
+    await runToCompletion(device.services.account.signOut());
+    await device.signIn();
+    expect(Object.values(device.server.deviceTokens)).toMatchObject([{ token: 'token-1' }]);
   });
 
   test('signing out deletes the token', async () => {

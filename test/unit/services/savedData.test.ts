@@ -1,6 +1,7 @@
 import { advanceTime, createTestDevice } from '../support/testDevice';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { readAccountData, readDeviceData } from '../../../src/repositories/savedData';
+import { readDeviceData, readFriendData, readOwnData } from '../../../src/repositories/savedData';
+import { updateAccount } from '../../../src/store/appStore';
 import { selectPhase, selectSessions } from '../../../src/store/selectors';
 import { buildAvailability, buildFriendship, buildSession } from '../support/builders';
 // Released phones hold this format. Never edit the sample; add one for each new version.
@@ -13,7 +14,11 @@ test('a version 1 sample opens whole', async () => {
     entries.map(([key, { value }]) => [key.split('/').at(-1), value]),
   );
 
-  expect({ ...(await readDeviceData()), ...(await readAccountData('ada')) }).toEqual(expected);
+  expect({
+    ...(await readDeviceData()),
+    ...(await readOwnData('ada')),
+    ...(await readFriendData('ada')),
+  }).toEqual(expected);
 });
 
 describe('with saved data', () => {
@@ -34,6 +39,34 @@ describe('with saved data', () => {
     await advanceTime(0);
     expect(selectPhase(device.getState())).toBe('ready');
     expect(selectSessions(device.getState())).toEqual(device.ada.sessions);
+  });
+
+  test('friend data is read only when hydration is completed', async () => {
+    const expected = device.getState().account;
+    device.terminate();
+    await advanceTime(0);
+    expect(device.getState().account.presences).toEqual({});
+
+    await device.services.completeHydration();
+    expect(device.getState().account).toEqual(expected);
+  });
+
+  test('a change on the first frame is saved', async () => {
+    device.terminate();
+    await advanceTime(0);
+    updateAccount(device.services.store, 'ada', { changesDismissedAt: 7 });
+    await device.services.completeHydration();
+    await advanceTime(0);
+    expect(await readOwnData('ada')).toMatchObject({ changesDismissedAt: 7 });
+  });
+
+  test('a process that ends on the first frame leaves the friend data saved', async () => {
+    const expected = await readFriendData('ada');
+    device.terminate();
+    await advanceTime(0);
+    updateAccount(device.services.store, 'ada', { changesDismissedAt: 7 });
+    await advanceTime(0);
+    expect(await readFriendData('ada')).toEqual({ ...expected, pinnedIds: ['ben'] });
   });
 
   describe.each(['profile', 'timetable', 'friendships', 'pinnedIds', 'presences'])(

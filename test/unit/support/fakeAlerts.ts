@@ -11,6 +11,7 @@ export function createFakeAlerts() {
     listScheduledIds: async () => alerts.scheduled.map(({ id }) => id),
     cancel: async (alertId) =>
       void (alerts.scheduled = alerts.scheduled.filter(({ id }) => id !== alertId)),
+    cancelAll: async () => void (alerts.scheduled = []),
     dismissAll: async () => void (alerts.presented = []),
     onOpen: () => () => {},
   };

@@ -85,7 +85,7 @@ export async function createTestDevice(adapterOverrides = {}) {
     async restart() {
       await advanceTime(0);
       device.terminate();
-      await advanceTime(0);
+      await device.services.completeHydration();
       const stopServices = device.services.start();
       const terminate = stopProcess;
       stopProcess = () => [stopServices, terminate].forEach((stop) => stop());
