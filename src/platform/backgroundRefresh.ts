@@ -8,7 +8,7 @@ const MINIMUM_INTERVAL_MINUTES = 15;
 
 /**
  * Asks the system to call `refresh` periodically. Call it from the entry module's top level: a
- * background launch mounts no component, and drops any task that is not defined by then.
+ * background launch may mount no component, and drops any task that is not defined by then.
  */
 export function registerBackgroundRefresh(refresh: () => Promise<void>): void {
   defineTask(TASK_NAME, async () => {

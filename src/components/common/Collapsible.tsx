@@ -1,15 +1,24 @@
-import { useState, type ReactNode } from 'react';
+import { Fragment, useState, type ComponentType, type ReactNode } from 'react';
 import { Button } from './Button';
 
-const COLLAPSED_COUNT = 3;
+interface Props {
+  collapsedCount?: number;
+  /** Wraps the visible children. */
+  Container?: ComponentType<{ children: ReactNode }>;
+  children: ReactNode[];
+}
 
 /** Shows the first few of its children, and a button that shows the rest. */
-export function Collapsible({ children }: { children: ReactNode[] }): ReactNode {
+export function Collapsible({
+  collapsedCount = 3,
+  Container = Fragment,
+  children,
+}: Props): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false);
-  const visibleChildren = isExpanded ? children : children.slice(0, COLLAPSED_COUNT);
+  const visibleChildren = isExpanded ? children : children.slice(0, collapsedCount);
   return (
     <>
-      {visibleChildren}
+      <Container>{visibleChildren}</Container>
       {visibleChildren.length < children.length && (
         <Button
           variant="plain"

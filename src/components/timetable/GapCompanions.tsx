@@ -8,6 +8,7 @@ import { SPACING } from '../../theme/tokens';
 import type { FreeGap } from '../../types/timetable';
 import { Avatar } from '../common/Avatar';
 import { ListCard } from '../common/Card';
+import { Collapsible } from '../common/Collapsible';
 import { Dialog } from '../common/Dialog';
 import { Icon } from '../common/Icon';
 import { LinkRow } from '../common/ListRow';
@@ -15,6 +16,7 @@ import { Touchable } from '../common/Touchable';
 import { Typography } from '../common/Typography';
 
 const AVATAR_SIZE = 30;
+const INITIAL_ROW_COUNT = 20;
 /** Below this window width, a third avatar would wrap the strip onto a second line. */
 const THREE_AVATAR_WIDTH = 375;
 
@@ -50,7 +52,7 @@ export function GapCompanions({ gap }: { gap: FreeGap }): ReactNode {
           title={`Free with you, ${formatInterval(gap)}`}
           onClose={() => setIsListOpen(false)}
         >
-          <ListCard>
+          <Collapsible collapsedCount={INITIAL_ROW_COUNT} Container={ListCard}>
             {companions.map(({ id, name, overlaps }) => (
               <LinkRow
                 key={id}
@@ -60,7 +62,7 @@ export function GapCompanions({ gap }: { gap: FreeGap }): ReactNode {
                 onPress={() => openFriend(id)}
               />
             ))}
-          </ListCard>
+          </Collapsible>
         </Dialog>
       )}
     </>

@@ -112,7 +112,7 @@ export async function createDevice(
     ...contextOptions,
   });
   const page = await context.newPage();
-  const endFirestoreStreams = trackFirestoreStreams(page);
+  const endFirestoreStreams = await trackFirestoreStreams(page);
   const { wasNetworkInterrupted, ...networkControl } = await createNetworkControl(page);
 
   return {

@@ -1,10 +1,18 @@
 import type { Page } from '@playwright/test';
 
+/** Runs in the page. An unloading page would reconnect, and leave a stream with an unknown id. */
+function blockRequestsOnUnload() {
+  window.addEventListener('beforeunload', () => {
+    window.fetch = () => new Promise(() => {});
+    XMLHttpRequest.prototype.send = () => {};
+  });
+}
+
 /**
- * Returns a function that ends the page's Firestore streams, as the SDK does when it shuts down.
- * The emulator would otherwise run a closed page's queries again after every later write.
+ * Ends the page's Firestore streams after each relaunch, and returns a function that does so on
+ * demand. The emulator would otherwise run a closed page's queries again after every later write.
  */
-export function trackFirestoreStreams(page: Page): () => Promise<unknown> {
+export async function trackFirestoreStreams(page: Page): Promise<() => Promise<unknown>> {
   const terminationUrls = new Set<string>();
   page.on('request', (request) => {
     const { origin, pathname, searchParams } = new URL(request.url());
@@ -17,6 +25,15 @@ export function trackFirestoreStreams(page: Page): () => Promise<unknown> {
     });
     terminationUrls.add(`${origin}${pathname}?${query}`);
   });
-  return () =>
-    Promise.allSettled([...terminationUrls].map((url) => fetch(url, { method: 'POST' })));
+
+  function endStreams() {
+    const requests = [...terminationUrls].map((url) => fetch(url, { method: 'POST' }));
+    terminationUrls.clear();
+    return Promise.allSettled(requests);
+  }
+
+  await page.addInitScript(blockRequestsOnUnload);
+  // The new page loads Firebase later, so it has no stream yet.
+  page.on('domcontentloaded', endStreams);
+  return endStreams;
 }
