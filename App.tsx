@@ -5,7 +5,6 @@ import { useEffect, type ReactNode } from 'react';
 import { Appearance, useColorScheme } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
-import { ToastHost } from './src/components/common/ToastHost';
 import { ServicesContext, useAppStore } from './src/hooks/useServices';
 import { Startup } from './src/navigation/Startup';
 import type { Services } from './src/services/services';
@@ -28,7 +27,6 @@ function HydratedApp(): ReactNode {
     <PaletteContext value={palette}>
       <StatusBar style={palette.scheme === 'dark' ? 'light' : 'dark'} />
       <Startup />
-      <ToastHost />
     </PaletteContext>
   );
 }

@@ -1,20 +1,29 @@
-import { CommonActions, createNavigationContainerRef } from '@react-navigation/native';
+import type { NavigationContainerRef } from '@react-navigation/native';
+import { createRef } from 'react';
 import type { StackRoutes } from '../types/routes';
 
-export const navigationRef = createNavigationContainerRef<StackRoutes>();
+// Navigation for the components of Today, whose first frame is drawn before React Navigation loads.
 
-/**
- * Opens a screen from Today, whose first frame is drawn outside the navigators. A call that is made
- * before they mount takes effect when they do.
- */
+export const navigationRef = createRef<NavigationContainerRef<StackRoutes>>();
+
+let pendingScreen: { name: string; params?: object } | null = null;
+
+/** Call it when the navigators have mounted. */
+export function openPendingScreen(): void {
+  if (!pendingScreen || !navigationRef.current?.isReady()) return;
+  navigationRef.current.dispatch({ type: 'NAVIGATE', payload: pendingScreen });
+  pendingScreen = null;
+}
+
+/** Opens a screen now, or as soon as the navigators have mounted. */
 export function openScreen<Name extends keyof StackRoutes>(
   name: Name,
   params?: StackRoutes[Name],
 ): void {
-  const action = CommonActions.navigate(name, params);
-  if (navigationRef.isReady()) return navigationRef.dispatch(action);
-  const unsubscribe = navigationRef.addListener('ready', () => {
-    unsubscribe();
-    navigationRef.dispatch(action);
-  });
+  pendingScreen = { name, params };
+  openPendingScreen();
+}
+
+export function closeScreen(): void {
+  navigationRef.current?.goBack();
 }

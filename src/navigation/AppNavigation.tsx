@@ -1,6 +1,8 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
-import { navigationRef } from '../hooks/rootNavigation';
+import { IconSetProvider } from '../components/common/IconSetProvider';
+import { ToastHost } from '../components/common/ToastHost';
+import { navigationRef, openPendingScreen } from '../hooks/rootNavigation';
 import { useEffectAfterPaint } from '../hooks/useEffectAfterPaint';
 import { useAppStore, useServices } from '../hooks/useServices';
 import type { Palette } from '../theme/palette';
@@ -30,9 +32,12 @@ export function AppNavigation(): ReactNode {
   useEffectAfterPaint(useServices().start);
 
   return (
-    // The key gives each account a new navigation state.
-    <NavigationContainer key={uid} ref={navigationRef} theme={theme}>
-      <AppStack />
-    </NavigationContainer>
+    <IconSetProvider>
+      {/* The key gives each account a new navigation state. */}
+      <NavigationContainer key={uid} ref={navigationRef} theme={theme} onReady={openPendingScreen}>
+        <AppStack />
+      </NavigationContainer>
+      <ToastHost />
+    </IconSetProvider>
   );
 }

@@ -3,7 +3,9 @@ import { PLATFORMS } from './support/appExport';
 import { PROJECT_DIRECTORY } from './support/runCommand';
 
 const ON_DEMAND_PACKAGES = [
+  '@expo/vector-icons',
   '@gorhom/bottom-sheet',
+  '@react-navigation',
   'expo-auth-session',
   'expo-camera',
   'firebase',

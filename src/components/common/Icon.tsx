@@ -1,11 +1,13 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
-import { useFonts } from 'expo-font';
-import type { ReactNode } from 'react';
+import type Ionicons from '@expo/vector-icons/Ionicons';
+import { createContext, useContext, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Tone } from '../../theme/palette';
 import { usePalette } from '../../theme/paletteContext';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
+
+/** Null until `IconSetProvider` has loaded the font, which is after the first frame. */
+export const IconSetContext = createContext<typeof Ionicons | null>(null);
 
 interface Props {
   name: IconName;
@@ -18,10 +20,8 @@ interface Props {
 /** Always decorative: the adjacent text or the parent control carries the label. */
 export function Icon({ name, size = 20, tone = 'neutral', color }: Props): ReactNode {
   const palette = usePalette();
-  const [isFontLoaded] = useFonts(Ionicons.font);
-  // Ionicons has no width until its font is loaded, so the adjacent text would jump.
-  if (!isFontLoaded) return <View style={{ width: size, height: size }} />;
-  return (
-    <Ionicons aria-hidden name={name} size={size} color={color ?? palette.tones[tone].color} />
-  );
+  const IconSet = useContext(IconSetContext);
+  // Reserves the space, so that the adjacent text does not move.
+  if (!IconSet) return <View style={{ width: size, height: size }} />;
+  return <IconSet aria-hidden name={name} size={size} color={color ?? palette.tones[tone].color} />;
 }

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
@@ -8,6 +7,7 @@ import {
   type ScrollViewProps,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { closeScreen } from '../../hooks/rootNavigation';
 import { usePalette } from '../../theme/paletteContext';
 import { PAGE_MARGIN, SPACING } from '../../theme/tokens';
 import { Column, Row } from './Flex';
@@ -38,11 +38,6 @@ export function ScreenFrame({ hasTabBar, children }: FrameProps): ReactNode {
   );
 }
 
-function BackButton(): ReactNode {
-  const navigation = useNavigation();
-  return <IconButton icon="chevron-back" label="Back" onPress={() => navigation.goBack()} />;
-}
-
 interface ScreenProps extends FrameProps {
   title: string;
   caption?: string;
@@ -54,7 +49,7 @@ export function Screen({ title, caption, actions, hasTabBar, children }: ScreenP
   return (
     <ScreenFrame hasTabBar={hasTabBar}>
       <Row style={styles.header}>
-        {!hasTabBar && <BackButton />}
+        {!hasTabBar && <IconButton icon="chevron-back" label="Back" onPress={closeScreen} />}
         <Column fill>
           <Typography role="heading" variant={hasTabBar ? 'display' : 'title'} compact>
             {title}

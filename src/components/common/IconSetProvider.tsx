@@ -1,0 +1,9 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
+import type { ReactNode } from 'react';
+import { IconSetContext } from './Icon';
+
+export function IconSetProvider({ children }: { children: ReactNode }): ReactNode {
+  const [isFontLoaded] = useFonts(Ionicons.font);
+  return <IconSetContext value={isFontLoaded ? Ionicons : null}>{children}</IconSetContext>;
+}
