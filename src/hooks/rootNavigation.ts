@@ -4,14 +4,14 @@ import type { StackRoutes } from '../types/routes';
 
 // Navigation for the components of Today, whose first frame is drawn before React Navigation loads.
 
-export const navigationRef = createRef<NavigationContainerRef<StackRoutes>>();
+export const rootContainerRef = createRef<NavigationContainerRef<StackRoutes>>();
 
 let pendingScreen: { name: string; params?: object } | null = null;
 
 /** Call it when the navigators have mounted. */
 export function openPendingScreen(): void {
-  if (!pendingScreen || !navigationRef.current?.isReady()) return;
-  navigationRef.current.dispatch({ type: 'NAVIGATE', payload: pendingScreen });
+  if (!pendingScreen || !rootContainerRef.current?.isReady()) return;
+  rootContainerRef.current.dispatch({ type: 'NAVIGATE', payload: pendingScreen });
   pendingScreen = null;
 }
 
@@ -25,5 +25,5 @@ export function openScreen<Name extends keyof StackRoutes>(
 }
 
 export function closeScreen(): void {
-  navigationRef.current?.goBack();
+  rootContainerRef.current?.goBack();
 }

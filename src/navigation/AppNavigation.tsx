@@ -2,7 +2,7 @@ import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation
 import { useMemo, type ReactNode } from 'react';
 import { IconSetProvider } from '../components/common/IconSetProvider';
 import { ToastHost } from '../components/common/ToastHost';
-import { navigationRef, openPendingScreen } from '../hooks/rootNavigation';
+import { rootContainerRef, openPendingScreen } from '../hooks/rootNavigation';
 import { useEffectAfterPaint } from '../hooks/useEffectAfterPaint';
 import { useAppStore, useServices } from '../hooks/useServices';
 import type { Palette } from '../theme/palette';
@@ -34,7 +34,12 @@ export function AppNavigation(): ReactNode {
   return (
     <IconSetProvider>
       {/* The key gives each account a new navigation state. */}
-      <NavigationContainer key={uid} ref={navigationRef} theme={theme} onReady={openPendingScreen}>
+      <NavigationContainer
+        key={uid}
+        ref={rootContainerRef}
+        theme={theme}
+        onReady={openPendingScreen}
+      >
         <AppStack />
       </NavigationContainer>
       <ToastHost />

@@ -4,7 +4,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { enableScreens } from 'react-native-screens';
+import { enableScreens, screensEnabled } from 'react-native-screens';
 import { Icon } from '../components/common/Icon';
 import { formatCount } from '../domain/formatText';
 import { useUnansweredRequestCount } from '../hooks/useFriends';
@@ -18,7 +18,7 @@ import type { TabRoutes } from '../types/routes';
 import { renderScreenLayout } from './screenLayout';
 
 // The default on phones. Without it, a browser's keyboard focus can enter an inactive tab.
-enableScreens();
+if (!screensEnabled()) enableScreens();
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 

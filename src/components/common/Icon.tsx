@@ -7,7 +7,7 @@ import { usePalette } from '../../theme/paletteContext';
 export type IconName = keyof typeof Ionicons.glyphMap;
 
 /** Null until `IconSetProvider` has loaded the font, which is after the first frame. */
-export const IconSetContext = createContext<typeof Ionicons | null>(null);
+export const IconSetContext = createContext<{ Glyph: typeof Ionicons } | null>(null);
 
 interface Props {
   name: IconName;
@@ -20,8 +20,10 @@ interface Props {
 /** Always decorative: the adjacent text or the parent control carries the label. */
 export function Icon({ name, size = 20, tone = 'neutral', color }: Props): ReactNode {
   const palette = usePalette();
-  const IconSet = useContext(IconSetContext);
+  const iconSet = useContext(IconSetContext);
   // Reserves the space, so that the adjacent text does not move.
-  if (!IconSet) return <View style={{ width: size, height: size }} />;
-  return <IconSet aria-hidden name={name} size={size} color={color ?? palette.tones[tone].color} />;
+  if (!iconSet) return <View style={{ width: size, height: size }} />;
+  return (
+    <iconSet.Glyph aria-hidden name={name} size={size} color={color ?? palette.tones[tone].color} />
+  );
 }

@@ -20,7 +20,7 @@ export interface Instance {
   isRecurring: boolean;
 }
 
-export interface ExpansionOptions {
+interface ExpansionOptions {
   timezone: string;
   expandRule: RuleExpander;
   /** Every instance that starts by this time is returned. Later ones may be. */
