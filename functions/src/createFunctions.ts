@@ -53,7 +53,7 @@ function createCallables(context: ServerContext): Callables {
   };
 }
 
-/** The triggers that repair stored data are idempotent and are retried. A push is sent at most once. */
+/** Triggers that repair stored data are idempotent and retried. A push is sent at most once. */
 function createTriggers(context: ServerContext): Triggers {
   return {
     copyDisplayName: onDocumentUpdated(

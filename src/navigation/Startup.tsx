@@ -1,5 +1,5 @@
 import { hide as hideSplashScreen } from 'expo-splash-screen';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 import { CrashBoundary } from '../components/common/CrashBoundary';
 import { useAccountPhase } from '../hooks/useAccount';
@@ -23,8 +23,10 @@ function useDeferredNavigators(): ReactNode {
 }
 
 function StartupContent(): ReactNode {
+  const { refreshStaleTime } = useServices();
   const navigators = useDeferredNavigators();
   const hasContent = useAccountPhase() === 'ready' || navigators !== null;
+  useLayoutEffect(() => refreshStaleTime(), [refreshStaleTime]);
   useEffect(() => {
     if (hasContent) hideSplashScreen();
   }, [hasContent]);

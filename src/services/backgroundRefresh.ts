@@ -5,6 +5,7 @@ import { expireOfflineState } from './connection';
 import { logFailure, type ServiceContext } from './context';
 import { notifyNewEvents } from './eventAlerts';
 import { publishStatus } from './ownPresence';
+import { refreshStaleTime } from './ticker';
 import { refreshSessions, syncTimetableIfDue } from './timetable';
 import { publishWidgets } from './widgetFeed';
 import type { WriteQueue } from './writeQueue';
@@ -31,7 +32,7 @@ export async function runBackgroundRefresh(
   queue: WriteQueue,
 ): Promise<void> {
   await context.persistence.completeHydration();
-  context.store.setState({ now: context.clock.now() });
+  refreshStaleTime(context);
   expireOfflineState(context.store);
 
   async function refreshDevice(): Promise<void> {

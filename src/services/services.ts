@@ -18,7 +18,7 @@ import { startStatusPublishing } from './ownPresence';
 import { regenerateQr } from './pairing';
 import { startPushRegistration } from './pushRegistration';
 import { combineSubscriptions } from './subscriptions';
-import { startTicker } from './ticker';
+import { refreshStaleTime, startTicker } from './ticker';
 import { dismissChanges, startTimetableUpdates, syncTimetable } from './timetable';
 import { startWidgetFeed } from './widgetFeed';
 import { createWriteQueue, type WriteQueue } from './writeQueue';
@@ -26,6 +26,8 @@ import { createWriteQueue, type WriteQueue } from './writeQueue';
 /** The app's use cases, as hooks and entry points call them. */
 export interface Services extends Pick<Adapters, 'campus' | 'clock'> {
   store: AppStore;
+  /** Call it before the first frame is painted. */
+  refreshStaleTime: () => void;
   /** Reads the saved data that the first frame does not need. */
   completeHydration: () => Promise<void>;
   /** Loads Firebase and starts all continuous work. Call it after `completeHydration`. */
@@ -97,6 +99,7 @@ export function createServices(adapters: Adapters): Services {
     store,
     campus,
     clock,
+    refreshStaleTime: () => refreshStaleTime(context),
     completeHydration: persistence.completeHydration,
     start,
     runBackgroundRefresh: () => runBackgroundRefresh(context, queue),

@@ -30,8 +30,8 @@ function advanceTime() {
   return act(() => jest.advanceTimersByTimeAsync(1_000));
 }
 
-async function launchApp(adapterOverrides = {}) {
-  const services = createServices({
+function createTestServices(adapterOverrides = {}) {
+  return createServices({
     campus: CAMPUS,
     clock: { now: () => Date.now() },
     loadBackend: async () => server.connect().backend,
@@ -39,7 +39,10 @@ async function launchApp(adapterOverrides = {}) {
     widgetHost: { publish: async () => {} },
     ...adapterOverrides,
   });
-  render(<App services={services} />);
+}
+
+async function launchApp(adapterOverrides = {}) {
+  render(<App services={createTestServices(adapterOverrides)} />);
   // One step each for the saved data, the navigators, the services and the first screen's requests.
   for (let step = 0; step < 4; step++) await advanceTime();
 }
@@ -74,6 +77,16 @@ test('Today is drawn from saved data before Firebase is loaded', async () => {
   });
 
   expect(classCounts).toEqual([2]);
+});
+
+test('the first frame shows the current time in a process that started hours earlier', async () => {
+  const services = createTestServices();
+  await advanceTime();
+  jest.setSystemTime(getInstant('15:15'));
+
+  render(<App services={services} />);
+
+  expect(screen.getByTestId('Now')).toHaveTextContent(/45 min left/);
 });
 
 test('pulling Today down syncs the timetable', async () => {
