@@ -39,7 +39,10 @@ export function createPortal(
   }
 
   function buildSecretHeaders(header: SecretHeader | null): Record<string, string> {
-    return header ? { [header.name]: getSecret(header.secretName).trim() } : {};
+    if (!header) return {};
+    const secret = getSecret(header.secretName).trim();
+    if (!secret) throw new PortalError('access_denied', `Secret ${header.secretName} is empty.`);
+    return { [header.name]: secret };
   }
 
   async function downloadFeed({ studentId, feedLink }: FeedOwner): Promise<Buffer> {

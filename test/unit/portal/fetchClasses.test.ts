@@ -49,6 +49,14 @@ describe('a URL template', () => {
     expect(await fetchClasses(await standIn.addStudent(), settings)).toHaveLength(2);
   });
 
+  test('names a secret that is only whitespace', async () => {
+    const settings = standIn.buildSettings({ feed: 'protectedUrlTemplate' });
+    const getSecret = () => ' \n';
+    await expect(fetchClasses(await standIn.addStudent(), settings, { getSecret })).rejects.toThrow(
+      /^Secret \w+ is empty\.$/,
+    );
+  });
+
   test('keeps a secret that is not a valid header value out of the error', async () => {
     const settings = standIn.buildSettings({ feed: 'protectedUrlTemplate' });
     const getSecret = () => 'top-secret\nsecond line';
