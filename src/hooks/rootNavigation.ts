@@ -2,7 +2,7 @@ import type { NavigationContainerRef } from '@react-navigation/native';
 import { createRef } from 'react';
 import type { StackRoutes } from '../types/routes';
 
-// Navigation for the components of Today, whose first frame is drawn before React Navigation loads.
+// Navigation without React Navigation's hooks: Today's first frame is drawn before it loads.
 
 export const rootContainerRef = createRef<NavigationContainerRef<StackRoutes>>();
 
